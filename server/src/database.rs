@@ -1,0 +1,23 @@
+use std::time::Duration;
+
+use anyhow::Context;
+use sqlx::postgres::PgPoolOptions;
+use sqlx::{Connection, PgConnection, PgPool};
+
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+
+/// Applies the pending migrations and returns a pool for `database_url`.
+pub async fn open_database(database_url: &str) -> anyhow::Result<PgPool> {
+    // A plain connection fails at once on a closed port, where a pool retries until its timeout.
+    let mut connection = PgConnection::connect(database_url)
+        .await
+        .context("cannot connect to the database in DATABASE_URL")?;
+    sqlx::migrate!()
+        .run(&mut connection)
+        .await
+        .context("cannot migrate the database")?;
+    connection.close().await?;
+    Ok(PgPoolOptions::new()
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .connect_lazy(database_url)?)
+}

@@ -1,0 +1,1 @@
+//! Geometry on the sphere and the Mercator plane. Imports neither axum nor SQLx.

@@ -1,0 +1,3 @@
+use crate::state::AppState;
+
+pub async fn run_radar(_state: AppState) {}

@@ -1,0 +1,4 @@
+pub mod app;
+pub mod catalogue;
+pub mod push;
+pub mod users;
