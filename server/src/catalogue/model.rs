@@ -1,8 +1,16 @@
 use chrono::{DateTime, Utc};
+use percent_encoding::{AsciiSet, NON_ALPHANUMERIC, utf8_percent_encode};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::{Category, Facts, ListingStatus, OrgType, PoiType, SiteFacts};
+use crate::geo::Coordinate;
+
+const ESCAPED_PATH_CHARACTERS: &AsciiSet = &NON_ALPHANUMERIC
+    .remove(b'/')
+    .remove(b'-')
+    .remove(b'_')
+    .remove(b'.');
 
 /// One catalogue entry with everything that is stored about it.
 #[derive(Debug, Clone, PartialEq)]
@@ -30,6 +38,24 @@ impl Listing {
     pub fn category(&self) -> Category {
         self.facts.category()
     }
+
+    pub fn coordinate(&self) -> Coordinate {
+        Coordinate::new(self.lon, self.lat)
+    }
+
+    /// Returns each image as an `https` URL or as a path on this server.
+    pub fn image_urls(&self) -> impl Iterator<Item = String> {
+        self.images.iter().map(|image| {
+            if image.starts_with("https://") {
+                image.clone()
+            } else {
+                format!(
+                    "/media/{}",
+                    utf8_percent_encode(image, ESCAPED_PATH_CHARACTERS)
+                )
+            }
+        })
+    }
 }
 
 #[derive(Debug, Clone, Default, PartialEq, Serialize, Deserialize, ToSchema)]
@@ -55,6 +81,12 @@ pub struct Poi {
     pub name: String,
     pub lat: f64,
     pub lon: f64,
+}
+
+impl Poi {
+    pub fn coordinate(&self) -> Coordinate {
+        Coordinate::new(self.lon, self.lat)
+    }
 }
 
 /// The whole catalogue at one revision, withdrawn listings included.

@@ -1,10 +1,11 @@
-use utoipa_axum::router::OpenApiRouter;
+pub mod folding;
+mod model;
+mod routes;
+
+pub use model::*;
+pub use routes::build_router;
 
 use crate::state::AppState;
-
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
 
 pub struct SearchEngine;
 
