@@ -1,8 +1,10 @@
 //! The one error shape of the API.
 
 use std::collections::BTreeMap;
+use std::time::Duration;
 
 use axum::http::StatusCode;
+use axum::http::header::RETRY_AFTER;
 use axum::response::{IntoResponse, Response};
 use itertools::Itertools;
 use serde::Serialize;
@@ -69,6 +71,8 @@ pub enum ApiError {
     /// The request is refused for a reason that the client may see.
     #[error("{}", .0.message)]
     Refused(ErrorBody),
+    #[error("rate limit is reached")]
+    RateLimited { retry_after: Duration },
     #[error(transparent)]
     Database(#[from] sqlx::Error),
     #[error(transparent)]
@@ -82,6 +86,11 @@ impl ApiError {
             message: message.into(),
             fields: BTreeMap::new(),
         })
+    }
+
+    /// Refuses a caller whose session or user no longer exists.
+    pub fn session_ended() -> Self {
+        Self::new(ErrorCode::Unauthorized, "the session has ended")
     }
 
     /// Refuses the request because of the field at `path`.
@@ -110,6 +119,9 @@ impl ApiError {
     pub fn into_body(self) -> ErrorBody {
         let (code, message) = match self {
             Self::Refused(body) => return body,
+            Self::RateLimited { .. } => {
+                (ErrorCode::RateLimited, "too many requests, see Retry-After")
+            }
             Self::Database(error) if is_database_unavailable(&error) => {
                 tracing::warn!(%error, "database is unavailable");
                 (ErrorCode::ServiceUnavailable, "the database is unavailable")
@@ -129,8 +141,15 @@ impl ApiError {
 
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
+        let retry_header = match &self {
+            Self::RateLimited { retry_after } => {
+                let seconds = retry_after.as_secs_f64().ceil();
+                Some([(RETRY_AFTER, seconds.to_string())])
+            }
+            _ => None,
+        };
         let body = self.into_body();
-        (body.code.status(), axum::Json(body)).into_response()
+        (body.code.status(), retry_header, axum::Json(body)).into_response()
     }
 }
 

@@ -1,17 +1,24 @@
 //! The production entry point.
 
 use std::process::ExitCode;
+use std::sync::Arc;
 
 use clap::Parser;
-use lagepunkt_server::config::Environment;
+use lagepunkt_server::clock::Clock;
+use lagepunkt_server::config::{Config, Environment};
 use lagepunkt_server::database::open_database;
 use lagepunkt_server::import::{ImportCommand, run_import};
+use lagepunkt_server::mail::SmtpMailer;
 use lagepunkt_server::openapi::render_openapi_json;
-use lagepunkt_server::startup::init_logging;
+use lagepunkt_server::router::build_router;
+use lagepunkt_server::startup::{init_logging, run_server};
+use lagepunkt_server::state::{Services, build_state};
 
 #[derive(Parser)]
 #[command(version, about)]
 enum Command {
+    /// Migrate the database, then serve the API and the website
+    Serve,
     /// Migrate the database, then import a CSV or XLSX file
     #[command(subcommand)]
     Import(ImportCommand),
@@ -34,6 +41,7 @@ async fn main() -> ExitCode {
 async fn run_command(command: Command) -> anyhow::Result<()> {
     let environment = Environment::new(std::env::vars());
     match command {
+        Command::Serve => run_serve_command(&environment).await,
         Command::Import(import_command) => {
             let database_url: String = environment.parse_required("DATABASE_URL")?;
             run_import(&open_database(&database_url).await?, import_command).await
@@ -43,4 +51,16 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
             Ok(())
         }
     }
+}
+
+async fn run_serve_command(environment: &Environment) -> anyhow::Result<()> {
+    let database_url: String = environment.parse_required("DATABASE_URL")?;
+    let config = Config::from_environment(environment)?;
+    let services = Services {
+        clock: Clock::system(),
+        mailer: Arc::new(SmtpMailer::from_environment(environment)?),
+        push_sender: None,
+    };
+    let state = build_state(config, open_database(&database_url).await?, services).await?;
+    run_server(state.clone(), build_router(state)).await
 }

@@ -6,11 +6,15 @@ use utoipa::openapi::{Content, Ref, ResponseBuilder};
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::error::ErrorBody;
+use crate::events::ServerEvent;
 use crate::state::AppState;
-use crate::{geocode, health, orders, search};
+use crate::{account, auth, events, favourites, feedback, geocode, health, orders, search};
 
 #[derive(OpenApi)]
-#[openapi(info(title = "Lagepunkt API"), components(schemas(ErrorBody)))]
+#[openapi(
+    info(title = "Lagepunkt API"),
+    components(schemas(ErrorBody, ServerEvent))
+)]
 struct ApiDocument;
 
 pub fn build_api_router() -> OpenApiRouter<AppState> {
@@ -18,7 +22,12 @@ pub fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(health::build_router())
         .merge(search::build_router())
         .merge(geocode::build_router())
+        .merge(auth::build_router())
+        .merge(account::build_router())
+        .merge(favourites::build_router())
         .merge(orders::build_router())
+        .merge(feedback::build_router())
+        .merge(events::build_router())
 }
 
 /// Returns the content of `openapi.json`.

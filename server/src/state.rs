@@ -1,9 +1,13 @@
 use std::sync::Arc;
 
 use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
 
+use crate::auth::{PasswordHasher, TokenCodec};
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::events::EventHub;
 use crate::geocode::Geocoder;
 use crate::mail::Mailer;
 use crate::push::PushSender;
@@ -28,6 +32,13 @@ pub struct ServerState {
     pub push_sender: Option<Arc<dyn PushSender>>,
     pub search: SearchEngine,
     pub geocoder: Geocoder,
+    pub password_hasher: PasswordHasher,
+    pub token_codec: TokenCodec,
+    pub event_hub: EventHub,
+    /// The open WebSockets, which axum's graceful shutdown does not wait for.
+    pub socket_tasks: TaskTracker,
+    /// Cancelled when the process is told to stop.
+    pub shutdown: CancellationToken,
 }
 
 /// Builds the state, including the first search index.
@@ -39,6 +50,11 @@ pub async fn build_state(
     Ok(Arc::new(ServerState {
         search: SearchEngine::load(&pool).await?,
         geocoder: Geocoder::load()?,
+        password_hasher: PasswordHasher::new()?,
+        token_codec: TokenCodec::new(&config.jwt_secret)?,
+        event_hub: EventHub::default(),
+        socket_tasks: TaskTracker::new(),
+        shutdown: CancellationToken::new(),
         clock: services.clock,
         mailer: services.mailer,
         push_sender: services.push_sender,

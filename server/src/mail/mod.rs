@@ -1,6 +1,12 @@
-//! Outgoing mail.
+//! Outgoing mail. Requests write to the outbox table, and a background task sends from it.
 
-use crate::state::AppState;
+mod address;
+mod outbox;
+mod smtp;
+
+pub use address::EmailAddress;
+pub use outbox::{delete_expired_mails, deliver_due_mails, enqueue_mail, run_outbox};
+pub use smtp::SmtpMailer;
 
 #[derive(Debug, Clone, serde::Serialize)]
 #[serde(rename_all = "camelCase")]
@@ -15,5 +21,3 @@ pub struct Mail {
 pub trait Mailer: Send + Sync {
     async fn send_mail(&self, mail: &Mail) -> anyhow::Result<()>;
 }
-
-pub async fn run_outbox(_state: AppState) {}

@@ -1,0 +1,6 @@
+//! Feedback and questions to the operator, from users and guests.
+
+mod model;
+mod routes;
+
+pub use routes::build_router;
