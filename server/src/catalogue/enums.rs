@@ -6,7 +6,7 @@ use strum::VariantArray;
 use utoipa::ToSchema;
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "category", rename_all = "snake_case")]
@@ -18,7 +18,7 @@ pub enum Category {
 }
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "listing_status", rename_all = "snake_case")]
@@ -30,7 +30,7 @@ pub enum ListingStatus {
 
 /// Zoning under the German land use ordinance.
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "land_use", rename_all = "snake_case")]
@@ -44,7 +44,7 @@ pub enum LandUse {
 
 /// How far the land-use plan has progressed.
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "plan_status", rename_all = "snake_case")]
@@ -56,7 +56,7 @@ pub enum PlanStatus {
 }
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "offer", rename_all = "snake_case")]
@@ -66,7 +66,7 @@ pub enum Offer {
 }
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "temp_zone", rename_all = "snake_case")]
@@ -77,7 +77,7 @@ pub enum TempZone {
 }
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "poi_type", rename_all = "snake_case")]
@@ -90,7 +90,7 @@ pub enum PoiType {
 }
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "org_type", rename_all = "snake_case")]
@@ -102,7 +102,7 @@ pub enum OrgType {
 }
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "industry", rename_all = "snake_case")]
@@ -124,7 +124,7 @@ pub enum Industry {
 }
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "service", rename_all = "snake_case")]
@@ -146,7 +146,7 @@ pub enum Service {
 }
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "process", rename_all = "snake_case")]
@@ -166,7 +166,7 @@ pub enum Process {
 }
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "certificate", rename_all = "snake_case")]
@@ -187,7 +187,7 @@ pub enum Certificate {
 }
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Type, VariantArray,
+    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, Type, VariantArray,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "local_service", rename_all = "snake_case")]

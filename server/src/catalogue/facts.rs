@@ -2,6 +2,7 @@
 
 use chrono::NaiveDate;
 use serde::{Deserialize, Serialize};
+use strum::EnumTryAs;
 use utoipa::ToSchema;
 
 use super::{
@@ -10,7 +11,7 @@ use super::{
 };
 
 /// The facts of one category, tagged with that category in JSON.
-#[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema, EnumTryAs)]
 #[serde(tag = "category", rename_all = "snake_case")]
 pub enum Facts {
     Park(ParkFacts),

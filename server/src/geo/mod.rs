@@ -2,6 +2,12 @@
 
 mod bbox;
 mod coordinate;
+mod mercator;
+mod region;
+mod sphere;
 
 pub use bbox::Bbox;
 pub use coordinate::Coordinate;
+pub use mercator::MercatorPoint;
+pub use region::{Region, RegionError};
+pub use sphere::{Circle, UnitVector};

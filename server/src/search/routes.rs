@@ -1,11 +1,12 @@
+use axum::extract::State;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use super::{
-    ClusterList, ClusterRequest, ListParameters, ListingDetail, ListingPage, SearchRequest,
-};
-use crate::error::{ApiError, ErrorCode};
+use super::parameters::ListParameters;
+use super::{ClusterList, ClusterRequest, ListingDetail, ListingPage, SearchIndex, SearchRequest};
+use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::{Json, Path, Query};
+use crate::geo::RegionError;
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -23,8 +24,11 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     tag = "listings",
     responses((status = OK, description = "One page of matches", body = ListingPage))
 )]
-async fn search_listings(Json(_request): Json<SearchRequest>) -> ApiError {
-    ApiError::new(ErrorCode::ServiceUnavailable, "no search index")
+async fn search_listings(
+    State(state): State<AppState>,
+    Json(request): Json<SearchRequest>,
+) -> ApiResult<Json<ListingPage>> {
+    query_index(&state, |index| index.find_page(request.into())).await
 }
 
 /// Groups the listings that match into map markers.
@@ -34,8 +38,11 @@ async fn search_listings(Json(_request): Json<SearchRequest>) -> ApiError {
     tag = "listings",
     responses((status = OK, description = "The markers in and around `bbox`", body = ClusterList))
 )]
-async fn get_clusters(Json(_request): Json<ClusterRequest>) -> ApiError {
-    ApiError::new(ErrorCode::ServiceUnavailable, "no search index")
+async fn get_clusters(
+    State(state): State<AppState>,
+    Json(request): Json<ClusterRequest>,
+) -> ApiResult<Json<ClusterList>> {
+    query_index(&state, |index| index.find_clusters(request)).await
 }
 
 /// Searches without a device position, and by relevance for suggestions.
@@ -46,8 +53,12 @@ async fn get_clusters(Json(_request): Json<ClusterRequest>) -> ApiError {
     params(ListParameters),
     responses((status = OK, description = "One page of matches", body = ListingPage))
 )]
-async fn list_listings(Query(_parameters): Query<ListParameters>) -> ApiError {
-    ApiError::new(ErrorCode::ServiceUnavailable, "no search index")
+async fn list_listings(
+    State(state): State<AppState>,
+    Query(parameters): Query<ListParameters>,
+) -> ApiResult<Json<ListingPage>> {
+    let query = parameters.try_into()?;
+    query_index(&state, |index| index.find_page(query)).await
 }
 
 /// Returns a listing's exposé, also after it was withdrawn.
@@ -57,6 +68,31 @@ async fn list_listings(Query(_parameters): Query<ListParameters>) -> ApiError {
     tag = "listings",
     responses((status = OK, description = "The listing", body = ListingDetail))
 )]
-async fn get_listing(Path(id): Path<String>) -> ApiError {
-    ApiError::new(ErrorCode::NotFound, format!("no listing has the id {id:?}"))
+async fn get_listing(
+    State(state): State<AppState>,
+    Path(id): Path<String>,
+) -> ApiResult<Json<ListingDetail>> {
+    let detail = state.search.index().get_listing_detail(&id);
+    detail
+        .map(Json)
+        .ok_or_else(|| ApiError::new(ErrorCode::NotFound, format!("no listing has the id {id:?}")))
+}
+
+async fn query_index<T: Send + 'static>(
+    state: &AppState,
+    query: impl FnOnce(&SearchIndex) -> Result<T, RegionError> + Send + 'static,
+) -> ApiResult<Json<T>> {
+    let index = state.search.index();
+    Ok(Json(state.search.run_search(move || query(&index)).await??))
+}
+
+impl From<RegionError> for ApiError {
+    fn from(error: RegionError) -> Self {
+        let code = match error {
+            RegionError::TooManyVertices(_) => ErrorCode::InvalidInput,
+            RegionError::TooSmall => ErrorCode::RegionTooSmall,
+            RegionError::TooLarge(_) => ErrorCode::RegionTooLarge,
+        };
+        Self::for_field(code, "area.polygon", error.to_string())
+    }
 }

@@ -171,9 +171,9 @@ pub struct ProviderFilters {
 }
 
 /// Both ends are inclusive.
-#[derive(Debug, Clone, Default, PartialEq, Serialize, Deserialize, ToSchema, Validate)]
+#[derive(Debug, Clone, Copy, Default, PartialEq, Serialize, Deserialize, ToSchema, Validate)]
 #[serde(rename_all = "camelCase", deny_unknown_fields)]
-#[garde(custom(|range: &Self, _| range.check_order()))]
+#[garde(custom(|range: &Self, _context| range.check_order()))]
 pub struct Range {
     #[serde(skip_serializing_if = "is_unset")]
     #[schema(nullable = false)]

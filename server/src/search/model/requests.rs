@@ -3,7 +3,7 @@
 
 use garde::Validate;
 use serde::Deserialize;
-use utoipa::{IntoParams, ToSchema};
+use utoipa::ToSchema;
 
 use super::{Area, Filters, MAX_QUERY_CHARS};
 use crate::catalogue::Category;
@@ -19,7 +19,7 @@ pub enum Sort {
     Name,
 }
 
-#[derive(Debug, Clone, Default, Deserialize, ToSchema, Validate)]
+#[derive(Debug, Deserialize, ToSchema, Validate)]
 #[serde(rename_all = "camelCase", deny_unknown_fields)]
 #[garde(allow_unvalidated)]
 pub struct SearchRequest {
@@ -57,7 +57,7 @@ pub struct SearchRequest {
     pub priority_ids: Vec<String>,
 }
 
-#[derive(Debug, Clone, Deserialize, ToSchema, Validate)]
+#[derive(Debug, Deserialize, ToSchema, Validate)]
 #[serde(rename_all = "camelCase", deny_unknown_fields)]
 #[garde(allow_unvalidated)]
 pub struct ClusterRequest {
@@ -78,23 +78,4 @@ pub struct ClusterRequest {
     /// The Web Mercator zoom level, for tiles of 256 points.
     #[garde(range(min = 0.0))]
     pub zoom: f64,
-}
-
-#[derive(Debug, Deserialize, IntoParams, Validate)]
-#[into_params(parameter_in = Query)]
-#[garde(allow_unvalidated)]
-pub struct ListParameters {
-    /// Comma-separated categories.
-    pub category: Option<String>,
-    /// `west,south,east,north`
-    pub bbox: Option<String>,
-    #[garde(length(chars, max = MAX_QUERY_CHARS))]
-    pub q: Option<String>,
-    /// `Filters` as JSON.
-    pub filters: Option<String>,
-    /// With `q`, the default order is by relevance.
-    pub sort: Option<Sort>,
-    #[param(minimum = 1)]
-    #[garde(range(min = 1))]
-    pub page: Option<u32>,
 }

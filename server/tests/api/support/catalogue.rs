@@ -15,6 +15,16 @@ impl TestApp {
         insert_listings(pool, listings).await;
         Self::start(pool).await
     }
+
+    /// Inserts `listings` and makes them searchable.
+    pub async fn add_listings(&self, listings: impl IntoIterator<Item = Value>) {
+        insert_listings(&self.state.pool, listings).await;
+        self.refresh_index().await;
+    }
+
+    pub async fn refresh_index(&self) {
+        self.state.search.refresh_index().await.unwrap();
+    }
 }
 
 /// Inserts `listings` in one transaction. Only `id` is required: the default is a park in Kassel.
