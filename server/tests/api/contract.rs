@@ -41,3 +41,25 @@ async fn unsupported_method_has_the_error_shape(pool: PgPool) {
     response.assert_status(StatusCode::METHOD_NOT_ALLOWED);
     assert_eq!(response.json::<Value>()["code"], "method_not_allowed");
 }
+
+#[sqlx::test]
+async fn malformed_json_has_the_error_shape(pool: PgPool) {
+    let app = TestApp::start(&pool).await;
+
+    let request = app.server.post("/listings/within").text(r#"{"page": NaN}"#);
+    let response = request.content_type("application/json").await;
+
+    response.assert_status_bad_request();
+    assert_eq!(response.json::<Value>()["code"], "malformed_input");
+}
+
+#[sqlx::test]
+async fn body_above_64_kb_has_the_error_shape(pool: PgPool) {
+    let app = TestApp::start(&pool).await;
+    let body = json!({ "q": "a".repeat(64 * 1024) });
+
+    let response = app.server.post("/listings/within").json(&body).await;
+
+    response.assert_status(StatusCode::PAYLOAD_TOO_LARGE);
+    assert_eq!(response.json::<Value>()["code"], "payload_too_large");
+}
