@@ -17,6 +17,7 @@ pub async fn run_cleanup(state: AppState) {
 }
 
 pub async fn delete_expired_data(state: &AppState) -> sqlx::Result<()> {
+    state.rate_limiter.remove_idle_clients();
     state.event_hub.remove_unused_channels();
 
     let now = state.clock.now();

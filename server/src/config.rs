@@ -37,17 +37,27 @@ impl Config {
         );
         Ok(Self {
             jwt_secret,
-            public_url: environment.parse_required("PUBLIC_URL")?,
+            public_url: parse_public_url(environment)?,
             operator_email: environment.parse_required("OPERATOR_EMAIL")?,
             bind_address: environment
                 .parse_optional("BIND_ADDRESS")?
                 .unwrap_or(DEFAULT_BIND_ADDRESS.into()),
-            media_directory: environment.parse_optional("MEDIA_DIRECTORY")?,
-            legal_directory: environment.parse_optional("LEGAL_DIRECTORY")?,
+            media_directory: environment.parse_directory("MEDIA_DIRECTORY")?,
+            legal_directory: environment.parse_directory("LEGAL_DIRECTORY")?,
             cors_origins: environment.parse_list("CORS_ORIGINS")?,
             trusted_proxies: environment.parse_list("TRUSTED_PROXIES")?,
         })
     }
+}
+
+fn parse_public_url(environment: &Environment) -> anyhow::Result<Url> {
+    let url: Url = environment.parse_required("PUBLIC_URL")?;
+    let is_origin = url.as_str() == url.origin().ascii_serialization() + "/";
+    ensure!(
+        is_origin && matches!(url.scheme(), "http" | "https"),
+        "PUBLIC_URL is invalid: expected an origin without a path, such as https://example.com"
+    );
+    Ok(url)
 }
 
 /// Environment variables by name. An empty variable counts as unset, and a later one wins.
@@ -80,6 +90,18 @@ impl Environment {
             .get(name)
             .map(|value| parse_variable(name, value))
             .transpose()
+    }
+
+    fn parse_directory(&self, name: &str) -> anyhow::Result<Option<PathBuf>> {
+        let directory: Option<PathBuf> = self.parse_optional(name)?;
+        if let Some(path) = &directory {
+            ensure!(
+                path.is_dir(),
+                "{name} is invalid: {} is not a directory",
+                path.display()
+            );
+        }
+        Ok(directory)
     }
 
     fn parse_list<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Vec<T>> {

@@ -23,6 +23,7 @@ pub mod openapi;
 pub mod orders;
 pub mod push;
 pub mod radar;
+pub mod rate_limit;
 pub mod router;
 pub mod search;
 pub mod startup;

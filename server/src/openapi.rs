@@ -26,13 +26,19 @@ pub fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(account::build_router())
         .merge(favourites::build_router())
         .merge(orders::build_router())
-        .merge(feedback::build_router())
         .merge(events::build_router())
+}
+
+/// The routes on which a guest can write, which need a rate limit.
+pub fn build_rate_limited_api_router() -> OpenApiRouter<AppState> {
+    auth::build_guest_router().merge(feedback::build_router())
 }
 
 /// Returns the content of `openapi.json`.
 pub fn render_openapi_json() -> serde_json::Result<String> {
-    let mut document = build_api_router().into_openapi();
+    let mut document = build_api_router()
+        .merge(build_rate_limited_api_router())
+        .into_openapi();
     document.info.license = None;
     document
         .components

@@ -15,7 +15,7 @@ use tower_http::services::ServeDir;
 use tower_http::trace::TraceLayer;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
-use crate::openapi::build_api_router;
+use crate::openapi::{build_api_router, build_rate_limited_api_router};
 use crate::state::AppState;
 use crate::website;
 
@@ -25,7 +25,10 @@ const REQUEST_DEADLINE: Duration = Duration::from_secs(6);
 const CORS_MAX_AGE: Duration = Duration::from_hours(1);
 
 pub fn build_router(state: AppState) -> Router {
-    let mut router = Router::from(build_api_router()).merge(website::build_router());
+    let rate_limited_router = Router::from(build_rate_limited_api_router())
+        .merge(website::build_router())
+        .route_layer(state.rate_limiter.create_layer());
+    let mut router = Router::from(build_api_router()).merge(rate_limited_router);
     if let Some(media_directory) = &state.config.media_directory {
         let media = ServeDir::new(media_directory)
             .append_index_html_on_directories(false)
@@ -43,6 +46,7 @@ pub fn build_router(state: AppState) -> Router {
         .method_not_allowed_fallback(reject_unknown_method)
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
         .layer(middleware::from_fn(enforce_deadline))
+        .layer(middleware::from_fn(website::render_errors_for_browsers))
         .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
         .layer(cors)
         .layer(TraceLayer::new_for_http().make_span_with(create_request_span))

@@ -11,6 +11,7 @@ use crate::events::EventHub;
 use crate::geocode::Geocoder;
 use crate::mail::Mailer;
 use crate::push::PushSender;
+use crate::rate_limit::RateLimiter;
 use crate::search::SearchEngine;
 
 /// What an entry point hands in.
@@ -34,6 +35,7 @@ pub struct ServerState {
     pub geocoder: Geocoder,
     pub password_hasher: PasswordHasher,
     pub token_codec: TokenCodec,
+    pub rate_limiter: RateLimiter,
     pub event_hub: EventHub,
     /// The open WebSockets, which axum's graceful shutdown does not wait for.
     pub socket_tasks: TaskTracker,
@@ -52,6 +54,7 @@ pub async fn build_state(
         geocoder: Geocoder::load()?,
         password_hasher: PasswordHasher::new()?,
         token_codec: TokenCodec::new(&config.jwt_secret)?,
+        rate_limiter: RateLimiter::new(&config.trusted_proxies)?,
         event_hub: EventHub::default(),
         socket_tasks: TaskTracker::new(),
         shutdown: CancellationToken::new(),

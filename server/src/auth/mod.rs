@@ -13,5 +13,5 @@ pub use model::{Credentials, Password, PasswordResetRequest, Registration};
 pub use password::PasswordHasher;
 pub use queries::lock_user;
 pub use reset::{delete_expired_resets, enqueue_reset_mail, find_reset_user, reset_password};
-pub use routes::build_router;
+pub use routes::{build_guest_router, build_router};
 pub use session::{Session, TokenCodec, authenticate_token, delete_expired_sessions};

@@ -11,10 +11,13 @@ use crate::extract::Json;
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().routes(routes!(sign_out))
+}
+
+pub fn build_guest_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(register_user))
         .routes(routes!(sign_in))
-        .routes(routes!(sign_out))
         .routes(routes!(request_password_reset))
 }
 

@@ -32,7 +32,20 @@ async fn list_favourites(
     session: Session,
 ) -> ApiResult<Json<FavouriteList>> {
     let stored_favourites = queries::load_favourites(&state.pool, session.user_id).await?;
-    Err(ApiError::new(ErrorCode::ServiceUnavailable, "no index"))
+    let index = state.search.refresh_index().await?;
+    let favourites = stored_favourites.into_iter().filter_map(|stored| {
+        let listing = index.get_listing_detail(&stored.listing_id)?;
+        Some(Favourite {
+            id: stored.id,
+            listing_id: stored.listing_id,
+            category: listing.category,
+            added_at: stored.changed_at,
+            listing,
+        })
+    });
+    Ok(Json(FavouriteList {
+        items: favourites.collect(),
+    }))
 }
 
 #[utoipa::path(

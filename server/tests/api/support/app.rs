@@ -1,5 +1,8 @@
+use std::net::{Ipv4Addr, SocketAddr, TcpListener};
 use std::sync::{Arc, Mutex};
 
+use axum::Extension;
+use axum::extract::ConnectInfo;
 use axum_test::TestServer;
 use chrono::{DateTime, Utc};
 use lagepunkt_server::clock::Clock;
@@ -12,6 +15,14 @@ use sqlx::PgPool;
 use super::push::TestPushSender;
 
 const START_TIME: &str = "2027-01-11T09:00:00Z";
+pub const REQUIRED_VARIABLES: [(&str, &str); 4] = [
+    ("JWT_SECRET", "a-test-secret-of-more-than-32-bytes"),
+    ("PUBLIC_URL", "https://lagepunkt.example.com"),
+    ("MAIL_FROM", "Lagepunkt <mail@example.com>"),
+    ("OPERATOR_EMAIL", "operator@example.com"),
+];
+/// Binding it takes a free port.
+pub const LOOPBACK_ADDRESS: (Ipv4Addr, u16) = (Ipv4Addr::LOCALHOST, 0);
 
 /// One server process without its background tasks: a test runs their steps itself.
 pub struct TestApp {
@@ -40,15 +51,11 @@ impl TestApp {
             mailer: mailer.clone(),
             push_sender: Some(push_sender.clone()),
         };
-        let mut config = Config::from_environment(&Environment::new([
-            ("JWT_SECRET", "a-test-secret-of-more-than-32-bytes"),
-            ("PUBLIC_URL", "https://lagepunkt.example.com"),
-            ("OPERATOR_EMAIL", "operator@example.com"),
-        ]))
-        .unwrap();
+        let mut config = Config::from_environment(&Environment::new(REQUIRED_VARIABLES)).unwrap();
         configure(&mut config, &mut services);
         let state = build_state(config, pool.clone(), services).await.unwrap();
-        let server = TestServer::new(build_router(state.clone()));
+        let peer = Extension(ConnectInfo(SocketAddr::from(LOOPBACK_ADDRESS)));
+        let server = TestServer::new(build_router(state.clone()).layer(peer));
         Self {
             server,
             state,
@@ -56,6 +63,13 @@ impl TestApp {
             push_sender,
             time,
         }
+    }
+
+    /// Serves the same state over TCP, which a WebSocket needs.
+    pub fn start_tcp_server(&self) -> TestServer {
+        TestServer::builder()
+            .http_transport_with_tcp_listener(TcpListener::bind(LOOPBACK_ADDRESS).unwrap())
+            .build(build_router(self.state.clone()))
     }
 
     pub fn set_time(&self, timestamp: &str) {
