@@ -33,13 +33,15 @@ pub fn build_environment(variables: impl IntoIterator<Item = (String, String)>) 
 pub async fn prepare_database(database_url: &str) -> anyhow::Result<PgPool> {
     create_missing_database(database_url)
         .await
-        .map_err(|error| {
-            anyhow!(
-                "cannot use PostgreSQL ({error}): start it, or set DATABASE_URL to \
-             postgres://USER:PASSWORD@HOST:PORT/lagepunkt_dev"
-            )
-        })?;
+        .map_err(|error| explain_database_error(&error))?;
     open_database(database_url).await
+}
+
+/// Does nothing if the database is missing.
+pub async fn drop_database(database_url: &str) -> anyhow::Result<()> {
+    Postgres::force_drop_database(database_url)
+        .await
+        .map_err(|error| explain_database_error(&error))
 }
 
 async fn create_missing_database(database_url: &str) -> sqlx::Result<()> {
@@ -47,6 +49,13 @@ async fn create_missing_database(database_url: &str) -> sqlx::Result<()> {
         Postgres::create_database(database_url).await?;
     }
     Ok(())
+}
+
+fn explain_database_error(error: &sqlx::Error) -> anyhow::Error {
+    anyhow!(
+        "cannot use PostgreSQL ({error}): start it, or set DATABASE_URL to \
+         postgres://USER:PASSWORD@HOST:PORT/lagepunkt_dev"
+    )
 }
 
 /// Builds the server's state with the recorders handed in.

@@ -20,7 +20,7 @@ use lagepunkt_server::startup::{init_logging, run_server};
 use sqlx::PgPool;
 
 use crate::accounts::create_test_accounts;
-use crate::environment::{build_dev_state, build_environment, prepare_database};
+use crate::environment::{build_dev_state, build_environment, drop_database, prepare_database};
 use crate::import::{
     convert_listing_to_row, import_listing_row, import_samples_if_empty, write_catalogue,
 };
@@ -32,7 +32,11 @@ use crate::samples::{ListingGenerator, generate_catalogue};
 #[command(version, about)]
 enum Command {
     /// Create and migrate the database, load the samples into an empty catalogue, and serve
-    Serve,
+    Serve {
+        /// Drop the database first, with all of its data
+        #[arg(long)]
+        reset_database: bool,
+    },
     /// Write the sample catalogue as listings.csv and pois.csv
     WriteCatalogue {
         /// Multiplies the number of listings
@@ -65,7 +69,10 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
     let environment = build_environment(std::env::vars());
     let database_url: String = environment.parse_required("DATABASE_URL")?;
     match command {
-        Command::Serve => {
+        Command::Serve { reset_database } => {
+            if reset_database {
+                drop_database(&database_url).await?;
+            }
             run_dev_server(&environment, prepare_database(&database_url).await?).await
         }
         Command::WriteCatalogue {

@@ -92,7 +92,7 @@ async fn list_pushes(
     Json(MessageList { items })
 }
 
-/// Inserts or updates one listing, given as an object of import columns.
+/// Inserts or updates one listing, given as an object of import columns, and makes it searchable.
 async fn import_listing(
     State(state): State<DevState>,
     Json(row): Json<ImportRow>,
@@ -100,5 +100,6 @@ async fn import_listing(
     import_listing_row(&state.app.pool, row)
         .await
         .map_err(|error| ApiError::new(ErrorCode::InvalidInput, format!("{error:#}")))?;
+    state.app.search.refresh_index().await?;
     Ok(StatusCode::NO_CONTENT)
 }
