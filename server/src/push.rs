@@ -3,6 +3,8 @@
 use serde::Serialize;
 use uuid::Uuid;
 
+use crate::account::PushPlatform;
+
 /// One notification for one device.
 #[derive(Debug, Clone, PartialEq, Eq, Serialize)]
 #[serde(rename_all = "camelCase")]
@@ -11,6 +13,7 @@ pub struct PushMessage {
     pub id: Uuid,
     /// The token that the device registered through `PUT /account/push-token`.
     pub token: String,
+    pub platform: PushPlatform,
     pub title: String,
     pub body: String,
     /// The search order that a tap on the notification opens.
