@@ -1,0 +1,3 @@
+import { DATABASE_URL, DEV_SERVER_CARGO_ARGUMENTS, runCargo } from './environment';
+
+runCargo([...DEV_SERVER_CARGO_ARGUMENTS, 'add-listing'], DATABASE_URL);
