@@ -1,0 +1,68 @@
+import type { common as german } from '../de/common';
+
+export const common: typeof german = {
+  apply: 'Apply',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  loading: 'Loading',
+  openMap: 'Open map',
+  openSettings: 'Settings',
+  removeItem: 'Remove {{label}}',
+  retry: 'Retry',
+  offline: 'You are offline',
+  offlineDataFrom: 'Offline — data from {{date}}',
+  tabs: {
+    map: 'Map',
+    search: 'Search',
+    favourites: 'Favourites',
+    alerts: 'Alerts',
+    account: 'Account',
+    withNewCount: '{{label}}, {{count}} new',
+  },
+  discard: {
+    title: 'Discard your input?',
+    message: 'Your changes have not been saved yet.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  notFound: { title: 'Page not found', message: 'This link does not lead to a page in Lagepunkt.' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This view could not be shown. Your data is not affected.',
+  },
+  loadFailure: {
+    offline: {
+      title: 'You are offline',
+      message: 'This will load by itself as soon as you are connected again.',
+    },
+    slow: {
+      title: 'This is taking longer than usual',
+      message: 'The server is not answering right now. Your input is kept.',
+    },
+    failed: {
+      title: 'Loading failed',
+      message: 'Lagepunkt cannot be reached right now. Your input is kept.',
+    },
+  },
+  failure: {
+    timeout: 'The server is not answering right now. Please try again.',
+    network: 'No connection. Please check your network and try again.',
+    malformed_input: 'The request could not be read.',
+    unauthorized: 'Please sign in again.',
+    invalid_credentials: 'The e-mail address or password is not correct.',
+    not_found: 'This entry no longer exists.',
+    method_not_allowed: 'Please update the app.',
+    email_taken: 'There is already an account with this e-mail address.',
+    favourite_limit_reached: 'Limit of 500 favourites reached',
+    order_limit_reached: 'Limit of 20 orders reached',
+    radar_limit_reached: 'Limit of 10 radar orders reached',
+    payload_too_large: 'Your input is too long.',
+    invalid_input: 'Please check your input.',
+    region_too_small: 'Draw a larger area',
+    region_too_large: 'Region too large',
+    rate_limited: 'Too many attempts. Please wait a few minutes.',
+    internal_error: 'Something went wrong. Please try again.',
+    service_unavailable: 'Lagepunkt cannot be reached right now. Please try again shortly.',
+  },
+};

@@ -1,0 +1,3 @@
+import type { compare as german } from '../de/compare';
+
+export const compare: typeof german = {};

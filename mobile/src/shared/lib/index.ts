@@ -1,0 +1,5 @@
+export * from './collections';
+export * from './navigation';
+export * from './useBackButton';
+export * from './useOnForeground';
+export * from './persistence';

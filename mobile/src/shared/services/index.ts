@@ -1,0 +1,3 @@
+export * from './context';
+export type * from './mapView';
+export type * from './types';

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radius, sizes, spacing } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A link shares its line with a title, so it grows less than body text. */
+const MAX_LINK_FONT_SCALE = 1.4;
+
+export interface TextLinkProps {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+/** An action shown as orange text. Negative margins keep its touch target out of the layout. */
+export function TextLink({ label, onPress, disabled = false }: TextLinkProps): ReactElement {
+  return (
+    <Touchable onPress={onPress} disabled={disabled} style={styles.link}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_LINK_FONT_SCALE}
+        color={disabled ? 'textTertiary' : 'primaryText'}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: sizes.minTouchTarget,
+    minWidth: sizes.minTouchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    marginHorizontal: -spacing.xs,
+    marginVertical: -spacing.sm,
+    borderRadius: radius.small,
+  },
+});
