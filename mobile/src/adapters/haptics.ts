@@ -1,0 +1,10 @@
+import { selectionAsync } from 'expo-haptics';
+
+import type { HapticsService } from '@/shared/services';
+
+export const deviceHaptics: HapticsService = {
+  playSelection() {
+    // A device without a vibration motor rejects, and the user misses nothing.
+    selectionAsync().catch(() => undefined);
+  },
+};

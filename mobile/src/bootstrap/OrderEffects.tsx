@@ -1,0 +1,3 @@
+export function OrderEffects(): null {
+  return null;
+}

@@ -1,0 +1,18 @@
+import { loadAsync } from 'expo-font';
+
+import { useSearchStore } from '@/entities/search';
+import { setApiUrl } from '@/shared/api';
+import { restoreLanguage } from '@/shared/i18n';
+import type { Services } from '@/shared/services';
+import { fontAssets } from '@/shared/theme';
+import { iconFontAssets } from '@/shared/ui';
+
+/** Loads what the first screen needs. It uses no network, so the app starts offline too. */
+export async function prepareApp(services: Services): Promise<void> {
+  setApiUrl(services.apiUrl);
+  await Promise.allSettled([
+    loadAsync({ ...fontAssets, ...iconFontAssets }),
+    restoreLanguage(),
+    useSearchStore.persist.rehydrate(),
+  ]);
+}

@@ -1,0 +1,1 @@
+export { DrawOverlay } from './ui/DrawOverlay';

@@ -1,0 +1,3 @@
+export { useLocateOnLaunch } from './model/useLocateOnLaunch';
+export { LocationBanner } from './ui/LocationBanner';
+export { NearMeButton } from './ui/NearMeButton';

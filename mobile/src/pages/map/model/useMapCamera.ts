@@ -1,0 +1,76 @@
+import { type RefObject, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { type ClusterView, type ResultView, updateSearch, useSearchStore } from '@/entities/search';
+import type { Bbox } from '@/shared/api';
+import {
+  calculateZoom,
+  cropBounds,
+  fitBounds,
+  GERMANY_BBOX,
+  normalizeBbox,
+  type Padding,
+  type Size,
+} from '@/shared/geo';
+import type { MapCamera } from '@/shared/services';
+import { durationsMs, spacing } from '@/shared/theme';
+import { SPLIT_SHARE, useCollapsedSheetHeight } from '@/widgets/result-list';
+import { SEARCH_HEADER_BASE_HEIGHT } from '@/widgets/search-header';
+
+const VIEWPORT_DEBOUNCE_MS = 200;
+
+interface MapCameraControl {
+  cameraRef: RefObject<MapCamera | null>;
+  /** The map ends above the collapsed sheet, which keeps its attribution uncovered. */
+  mapSize: Size;
+  initialBounds: Bbox;
+  /** Null until the map has reported its bounds. */
+  clusterView: ClusterView | null;
+  handleBoundsChange: (bounds: Bbox) => void;
+  /** Fits `target` into the part of the map that `view` leaves uncovered. */
+  showBbox: (target: Bbox, view: ResultView, margin?: number) => void;
+}
+
+export function useMapCamera(pageSize: Size, headerHeight: number): MapCameraControl {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const collapsedSheetHeight = useCollapsedSheetHeight();
+  const cameraRef = useRef<MapCamera>(null);
+  const [clusterView, setClusterView] = useState<ClusterView | null>(null);
+  const mapSize = { width: pageSize.width, height: pageSize.height - collapsedSheetHeight };
+  const viewportPadding = { top: insets.top + SEARCH_HEADER_BASE_HEIGHT, bottom: 0, horizontal: 0 };
+
+  function getPadding(view: ResultView, margin: number = spacing.md): Padding {
+    const splitSheetHeight = (pageSize.height - headerHeight) * SPLIT_SHARE;
+    const coveredHeight = view === 'split' ? splitSheetHeight - collapsedSheetHeight : 0;
+    return {
+      top: headerHeight + margin - spacing.sm,
+      bottom: coveredHeight + margin,
+      horizontal: margin,
+    };
+  }
+
+  const [initialBounds] = useState(() => {
+    const { viewport } = useSearchStore.getState();
+    return viewport
+      ? fitBounds(viewport, mapSize, viewportPadding)
+      : fitBounds(GERMANY_BBOX, mapSize, getPadding('map'));
+  });
+
+  const handleBoundsChange = useDebouncedCallback((bounds: Bbox) => {
+    const bbox = normalizeBbox(bounds);
+    setClusterView({ bbox, zoom: Math.max(0, Math.floor(calculateZoom(bbox, mapSize.width))) });
+    updateSearch({ viewport: cropBounds(bbox, mapSize, viewportPadding) });
+  }, VIEWPORT_DEBOUNCE_MS);
+
+  function showBbox(target: Bbox, view: ResultView, margin?: number): void {
+    cameraRef.current?.showBounds(
+      fitBounds(target, mapSize, getPadding(view, margin)),
+      isMotionReduced ? 0 : durationsMs.mapCamera,
+    );
+  }
+
+  return { cameraRef, mapSize, initialBounds, clusterView, handleBoundsChange, showBbox };
+}

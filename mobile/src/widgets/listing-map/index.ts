@@ -1,0 +1,1 @@
+export { ListingMap } from './ui/ListingMap';

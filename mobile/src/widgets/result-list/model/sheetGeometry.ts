@@ -1,0 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+
+const COLLAPSED_HEIGHT = 80;
+const MAX_COLLAPSED_SCALE = 1.3;
+
+/** The share of the height below the search header that the half-open sheet covers. */
+export const SPLIT_SHARE = 0.54;
+
+export function useCollapsedSheetHeight(): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.round(COLLAPSED_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_COLLAPSED_SCALE));
+}

@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  type ResultView,
+  type SearchResults,
+  useIsShowingGermany,
+  useSearchStore,
+} from '@/entities/search';
+import { formatQuantity } from '@/shared/i18n';
+import { useServices } from '@/shared/services';
+import { spacing } from '@/shared/theme';
+import { Button, COMPACT_FONT_SCALE, SheetHandle, Skeleton, Text } from '@/shared/ui';
+
+import { useCollapsedSheetHeight } from '../model/sheetGeometry';
+import { SortButton } from './SortButton';
+
+const LINE_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+};
+
+function ResultCount({ results: { resultSet, error } }: { results: SearchResults }): ReactElement {
+  const { t } = useTranslation();
+  if (!resultSet && !error) return <Skeleton width={104} height={24} />;
+
+  function describeCount(): string {
+    if (!resultSet) return t('map.sheet.unavailable');
+    return resultSet.source === 'cache'
+      ? t('map.sheet.lastResults')
+      : t('listing.resultCount', { count: resultSet.totalCount });
+  }
+
+  return (
+    <Text role="heading" aria-live="polite" variant="heading" isNumeric {...LINE_PROPS}>
+      {describeCount()}
+    </Text>
+  );
+}
+
+function ScopeCaption(): ReactElement {
+  const { t } = useTranslation();
+  const scope = useSearchStore((state) => state.scope);
+  const scopeType = useIsShowingGermany() ? 'nationwide' : scope.type;
+  const radius = scope.type === 'radius' ? formatQuantity(scope.radiusKm, 'km') : undefined;
+  return (
+    <Text variant="bodySmall" color="textTertiary" {...LINE_PROPS}>
+      {t(`map.scope.${scopeType}`, { radius })}
+    </Text>
+  );
+}
+
+interface SheetHeaderProps {
+  results: SearchResults;
+  view: ResultView;
+  onViewChange: (view: ResultView) => void;
+}
+
+export function SheetHeader({ results, view, onViewChange }: SheetHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const collapsedHeight = useCollapsedSheetHeight();
+
+  if (view === 'list') {
+    return (
+      <View style={[styles.row, styles.listRow]}>
+        <View style={styles.texts}>
+          <ResultCount results={results} />
+        </View>
+        {results.error === null && results.resultSet?.source !== 'cache' && <SortButton />}
+        {MapView && (
+          <Button
+            variant="outline"
+            size="medium"
+            icon="map-outline"
+            label={t('map.sheet.map')}
+            onPress={() => onViewChange('map')}
+          />
+        )}
+      </View>
+    );
+  }
+  return (
+    <View style={{ height: collapsedHeight }}>
+      <SheetHandle />
+      <View style={[styles.row, styles.mapRow]}>
+        <View style={styles.texts}>
+          <ResultCount results={results} />
+          <ScopeCaption />
+        </View>
+        <Button
+          variant="neutral"
+          size="medium"
+          icon="format-list-bulleted"
+          label={t('map.sheet.list')}
+          onPress={() => onViewChange('list')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.screenPadding,
+  },
+  listRow: { minHeight: 60 },
+  mapRow: { flex: 1, paddingBottom: spacing.xs },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export { SEARCH_HEADER_BASE_HEIGHT, SearchHeader } from './ui/SearchHeader';

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type ResultSet, type ResultView, useSearchStore } from '@/entities/search';
+import { useIsOnline } from '@/shared/api';
+import { defineStyles, sizes, spacing } from '@/shared/theme';
+import { OfflineBanner } from '@/shared/ui';
+
+import { CategoryToggles } from './CategoryToggles';
+import { RadiusButton } from './RadiusButton';
+import { SearchSummaryBar } from './SearchSummaryBar';
+
+/** The height of the search bar and the category toggles, below the status bar. */
+export const SEARCH_HEADER_BASE_HEIGHT = 2 * (spacing.xs + sizes.searchBar);
+
+interface SearchHeaderProps {
+  view: ResultView;
+  resultSet: ResultSet | undefined;
+  onHeightChange: (height: number) => void;
+  /** A banner below the controls. */
+  children: ReactNode;
+}
+
+export function SearchHeader({
+  view,
+  resultSet,
+  onHeightChange,
+  children,
+}: SearchHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const scope = useSearchStore((state) => state.scope);
+  const isFloating = view !== 'list';
+  const isFromCache = resultSet !== undefined && resultSet.source !== 'server';
+
+  return (
+    <View
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={[styles.header, !isFloating && styles.opaque, { paddingTop: insets.top + spacing.xs }]}
+    >
+      <SearchSummaryBar filterCount={0} isFloating={isFloating} />
+      {isOnline && <CategoryToggles counts={resultSet?.countsByCategory} isFloating={isFloating} />}
+      {isOnline && scope.type === 'radius' && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.chipRow}
+          contentContainerStyle={styles.chips}
+        >
+          <RadiusButton area={scope} view={view} />
+        </ScrollView>
+      )}
+      {!isOnline || isFromCache ? (
+        <OfflineBanner
+          dataUpdatedAt={resultSet?.loadedAt}
+          message={t(
+            resultSet?.source === 'cachedRegion' ? 'map.sheet.incomplete' : 'map.sheet.offlineHint',
+          )}
+          isFloating={isFloating}
+        />
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.screenPadding,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  opaque: { backgroundColor: colors.surface },
+  chipRow: { marginHorizontal: -spacing.screenPadding, marginVertical: -spacing.xxs },
+  chips: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.screenPadding,
+    paddingVertical: spacing.xxs,
+  },
+}));
