@@ -1,0 +1,5 @@
+import type { RequestHandler } from 'msw';
+
+export function createAccountHandlers(): RequestHandler[] {
+  return [];
+}

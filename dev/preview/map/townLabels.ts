@@ -1,0 +1,50 @@
+import {
+  type Bounds,
+  bounds,
+  divIcon,
+  type Layer,
+  layerGroup,
+  type Map as LeafletMap,
+  marker,
+} from 'leaflet';
+
+import type { Theme } from '@/shared/theme';
+
+/** Largest first. */
+const towns: [name: string, lat: number, lon: number][] = require('../../data/basemap/towns.json');
+
+const LARGE_TOWN_COUNT = 20;
+const MAX_LABEL_COUNT = 26;
+const CHARACTER_WIDTH = 7;
+const LABEL_MARGIN = 20;
+
+/** Labels the largest towns in view whose labels do not collide. */
+export function createTownLabels(map: LeafletMap, { colors }: Theme): Layer {
+  const labels = layerGroup();
+  const visibleBounds = map.getBounds();
+  const labelBoxes: Bounds[] = [];
+  for (const [rank, [name, lat, lon]] of towns.entries()) {
+    if (labelBoxes.length === MAX_LABEL_COUNT) break;
+    if (!visibleBounds.contains([lat, lon])) continue;
+
+    const centre = map.latLngToContainerPoint([lat, lon]);
+    const halfSize: [number, number] = [
+      (name.length * CHARACTER_WIDTH + LABEL_MARGIN) / 2,
+      LABEL_MARGIN,
+    ];
+    const box = bounds(centre.subtract(halfSize), centre.add(halfSize));
+    if (labelBoxes.some((otherBox) => otherBox.intersects(box))) continue;
+    labelBoxes.push(box);
+
+    const element = document.createElement('span');
+    element.className = rank < LARGE_TOWN_COUNT ? 'town-label large' : 'town-label';
+    element.ariaHidden = 'true';
+    element.style.color = colors.mapLabel;
+    element.dataset.name = name;
+    const icon = divIcon({ html: element, className: '', iconSize: [0, 0] });
+    labels.addLayer(
+      marker([lat, lon], { icon, interactive: false, keyboard: false, pane: 'shadowPane' }),
+    );
+  }
+  return labels;
+}
