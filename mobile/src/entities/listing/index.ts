@@ -1,3 +1,4 @@
+export { buildListingQuery } from './api/listingQuery';
 export { getKeyFigure } from './model/cardFacts';
 export { CATEGORY_ICONS, POI_ICONS } from './model/icons';
 export { type ListingPreview, openListing } from './model/listing';
