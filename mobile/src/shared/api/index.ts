@@ -7,6 +7,7 @@ export * from './generated/favourites';
 export * from './generated/feedback';
 export * from './generated/geocode';
 export * from './generated/listings';
+export * from './generated/orders';
 export * from './http';
 export * from './offlineCache';
 export * from './queryClient';

@@ -1,0 +1,3 @@
+export * from './api/orders';
+export * from './api/pushPermission';
+export * from './model/order';

@@ -1,0 +1,20 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { updateCachedOrders, upsertOrder } from '@/entities/search-order';
+import { createOrder, type SearchOrder, type SearchOrderInput, updateOrder } from '@/shared/api';
+
+/** Updates the order with `editedOrderId`, or else creates one. */
+export function useSaveOrder(
+  editedOrderId: string | null,
+): UseMutationResult<SearchOrder, Error, SearchOrderInput> {
+  const queryClient = useQueryClient();
+  // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
+  const [newOrderId] = useState(randomUUID);
+  return useMutation({
+    mutationFn: (input) =>
+      editedOrderId ? updateOrder(editedOrderId, input) : createOrder({ ...input, id: newOrderId }),
+    onSuccess: (order) => updateCachedOrders(queryClient, (orders) => upsertOrder(orders, order)),
+  });
+}

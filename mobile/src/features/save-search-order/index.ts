@@ -1,0 +1,2 @@
+export { useSaveOrder } from './api/useSaveOrder';
+export * from './model/formSource';
