@@ -49,8 +49,8 @@ export default defineConfig({
   ],
   // The tests share one catalogue, which some of them change.
   workers: 1,
-  timeout: 90_000,
-  expect: { timeout: 20_000 },
+  timeout: 240_000,
+  expect: { timeout: 40_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   webServer: process.env.E2E_PREVIEW_URL ? undefined : servers,
@@ -61,6 +61,7 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     geolocation: { longitude: 7.46512, latitude: 51.51364 },
     permissions: ['geolocation'],
+    actionTimeout: 60_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

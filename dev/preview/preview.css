@@ -42,3 +42,8 @@ body {
 .town-label::after {
   content: attr(data-name);
 }
+
+/* Leaflet raises every SVG, which would put a cluster's ring above its count. */
+.leaflet-map-pane .leaflet-marker-icon svg {
+  z-index: auto;
+}

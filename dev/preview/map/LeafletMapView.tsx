@@ -1,6 +1,11 @@
 import 'leaflet/dist/leaflet.css';
 
-import { map as createMap, type LatLngBoundsLiteral, type Map as LeafletMap, svg } from 'leaflet';
+import {
+  map as createMap,
+  type LatLngBoundsLiteral,
+  type Map as LeafletMap,
+  canvas,
+} from 'leaflet';
 import {
   type ReactElement,
   useEffect,
@@ -65,7 +70,7 @@ export function LeafletMapView({
         zoomSnap: 0,
         minZoom: 3,
         maxZoom: 19,
-        renderer: svg({ padding: 1 }),
+        renderer: canvas({ padding: 0.4 }),
       });
       newMap.on('moveend', () => reportBounds(newMap));
       createdMap = newMap.fitBounds(convertToLeafletBounds(firstBoundsRef.current));

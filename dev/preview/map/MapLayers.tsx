@@ -1,5 +1,5 @@
 import { GeoJSON, type Map as LeafletMap, polygon } from 'leaflet';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
 import type { MapViewProps } from '@/shared/services';
 import { sizes, useTheme } from '@/shared/theme';
@@ -28,16 +28,21 @@ export function MapLayers({ map, markers, shapes, onMarkerPress }: MapLayersProp
       smoothFactor: 0,
     });
   }, [shapes, theme]);
-  const [townLabels, setTownLabels] = useState(() => createTownLabels(map, theme));
   useEffect(() => {
-    const updateLabels = (): void => setTownLabels(createTownLabels(map, theme));
-    map.on('moveend', updateLabels);
-    return () => void map.off('moveend', updateLabels);
-  }, [map, theme]);
+    let labels = createTownLabels(map, theme, markers).addTo(map);
+    function replaceLabels(): void {
+      labels.remove();
+      labels = createTownLabels(map, theme, markers).addTo(map);
+    }
+    map.on('moveend', replaceLabels);
+    return () => {
+      map.off('moveend', replaceLabels);
+      labels.remove();
+    };
+  }, [map, theme, markers]);
 
   useLayer(map, basemap);
   useLayer(map, region);
-  useLayer(map, townLabels);
   return (
     <>
       {markers?.map((marker) => (

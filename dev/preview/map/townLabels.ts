@@ -8,25 +8,33 @@ import {
   marker,
 } from 'leaflet';
 
+import type { MapMarker } from '@/shared/services';
 import type { Theme } from '@/shared/theme';
 
 /** Largest first. */
 const towns: [name: string, lat: number, lon: number][] = require('../../data/basemap/towns.json');
 
 const LARGE_TOWN_COUNT = 20;
-const MAX_LABEL_COUNT = 26;
+const MAX_TOWN_COUNT = 60;
 const CHARACTER_WIDTH = 7;
 const LABEL_MARGIN = 20;
 
-/** Labels the largest towns in view whose labels do not collide. */
-export function createTownLabels(map: LeafletMap, { colors }: Theme): Layer {
+/** Labels the largest towns in view whose labels collide with no marker and no other label. */
+export function createTownLabels(
+  map: LeafletMap,
+  { colors }: Theme,
+  markers: readonly MapMarker[] = [],
+): Layer {
   const labels = layerGroup();
   const visibleBounds = map.getBounds();
+  const visibleTowns = [...towns.entries()].filter(([, [, lat, lon]]) =>
+    visibleBounds.contains([lat, lon]),
+  );
+  const markerPoints = markers.map(({ coordinate: [lon, lat] }) =>
+    map.latLngToContainerPoint([lat, lon]),
+  );
   const labelBoxes: Bounds[] = [];
-  for (const [rank, [name, lat, lon]] of towns.entries()) {
-    if (labelBoxes.length === MAX_LABEL_COUNT) break;
-    if (!visibleBounds.contains([lat, lon])) continue;
-
+  for (const [rank, [name, lat, lon]] of visibleTowns.slice(0, MAX_TOWN_COUNT)) {
     const centre = map.latLngToContainerPoint([lat, lon]);
     const halfSize: [number, number] = [
       (name.length * CHARACTER_WIDTH + LABEL_MARGIN) / 2,
@@ -34,6 +42,7 @@ export function createTownLabels(map: LeafletMap, { colors }: Theme): Layer {
     ];
     const box = bounds(centre.subtract(halfSize), centre.add(halfSize));
     if (labelBoxes.some((otherBox) => otherBox.intersects(box))) continue;
+    if (markerPoints.some((markerPoint) => box.pad(0.1).contains(markerPoint))) continue;
     labelBoxes.push(box);
 
     const element = document.createElement('span');
