@@ -49,6 +49,7 @@ export function PickerSheet<Value extends string>({
       ) : null}
       <View style={styles.frame}>
         <Picker
+          testID="picker"
           accessibilityLabel={title}
           mode="dropdown"
           selectedValue={selectedValue}

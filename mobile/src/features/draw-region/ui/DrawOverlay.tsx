@@ -21,6 +21,8 @@ interface DrawOverlayProps {
   getMapBounds: () => Promise<Bbox | null>;
   onDrawn: (polygon: Coordinate[]) => void;
   onCancel: () => void;
+  /** Says what lifting the finger does, if it does not start a search. */
+  hint?: string;
 }
 
 /** Covers sheet and tab bar instead of hiding them, so the map keeps its size and position. */
@@ -29,6 +31,7 @@ export function DrawOverlay({
   getMapBounds,
   onDrawn,
   onCancel,
+  hint,
 }: DrawOverlayProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -79,7 +82,7 @@ export function DrawOverlay({
                   {t('map.draw.title')}
                 </Text>
                 <Text variant="bodySmall" color="onHeroMuted">
-                  {t('map.draw.hint')}
+                  {hint ?? t('map.draw.hint')}
                 </Text>
               </View>
             </View>
