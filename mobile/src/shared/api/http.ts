@@ -43,6 +43,8 @@ export async function sendRequest<Body>(
     onlineManager.setOnline(true);
     return response.data;
   } catch (error) {
+    // An interceptor has repeated the request, and this is the outcome of that attempt.
+    if (error instanceof RequestFailure) throw error;
     if (controller.signal.aborted && !signal?.aborted) {
       throw new RequestFailure('timeout', `no response within ${REQUEST_TIMEOUT_MS} ms`);
     }
