@@ -1,0 +1,3 @@
+export { useFilterForm } from './model/useFilterForm';
+export { FilterFields } from './ui/FilterFields';
+export { FilterScreen } from './ui/FilterScreen';

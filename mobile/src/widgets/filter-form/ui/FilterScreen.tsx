@@ -1,0 +1,118 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CategorySegments } from '@/entities/listing';
+import { type Criteria, useMatchCount } from '@/entities/search';
+import { CATEGORIES, type Category, type Filters, useIsOnline } from '@/shared/api';
+import { defineStyles, sizes, spacing } from '@/shared/theme';
+import {
+  ActionBar,
+  Button,
+  DiscardGuard,
+  FieldError,
+  NavigationBar,
+  OfflineBanner,
+  Screen,
+  ScreenScrollView,
+} from '@/shared/ui';
+
+import { useFilterForm } from '../model/useFilterForm';
+import { CategoryFilters } from './CategoryFilters';
+import { CategoryOverview } from './CategoryOverview';
+
+interface FilterScreenProps<InitialCategory> {
+  /** Null stands for `criteria.categories`. Only then can the applied category be null too. */
+  initialCategory: InitialCategory;
+  initialFilters: Filters;
+  /** The rest of the search, for the count on the button. */
+  criteria: Criteria;
+  onApply: (selection: { category: Category | InitialCategory; filters: Filters }) => void;
+  onClose: () => void;
+}
+
+export function FilterScreen<InitialCategory extends Category | null>({
+  initialCategory,
+  initialFilters,
+  criteria,
+  onApply,
+  onClose,
+}: FilterScreenProps<InitialCategory>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const [category, setCategory] = useState<Category | InitialCategory>(initialCategory);
+  const { form, filters, canClear, clearFilters } = useFilterForm(initialFilters);
+  const { errors, isDirty } = form.formState;
+  const otherInvalidCategory = CATEGORIES.find((other) => other !== category && errors[other]);
+  const categories = category === null ? criteria.categories : [category];
+  const count = useMatchCount(filters && isOnline ? { ...criteria, categories, filters } : null);
+
+  // `onApply` closes the screen, so it has to wait for the render that releases the discard guard.
+  const [appliedFilters, setAppliedFilters] = useState<Filters>();
+  const reportSelection = useEffectEvent((filters: Filters) => onApply({ category, filters }));
+  useEffect(() => {
+    if (appliedFilters) reportSelection(appliedFilters);
+  }, [appliedFilters]);
+
+  function toggleCategory(pressedCategory: Category): void {
+    const isDeselected = pressedCategory === category && initialCategory === null;
+    setCategory(isDeselected ? initialCategory : pressedCategory);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <NavigationBar
+        title={t('filters.title')}
+        dismissal="close"
+        onDismiss={onClose}
+        action={{ label: t('filters.reset'), disabled: !canClear, onPress: clearFilters }}
+        hasBorder={false}
+      />
+      <View style={styles.segments}>
+        <CategorySegments value={category} onChange={toggleCategory} />
+      </View>
+    </View>
+  );
+
+  const footer = (
+    <ActionBar>
+      {!isOnline && <OfflineBanner message={t('filters.offline')} />}
+      {otherInvalidCategory && (
+        <FieldError
+          message={t('filters.error.otherCategory', {
+            category: t(`listing.categoryShort.${otherInvalidCategory}`),
+          })}
+        />
+      )}
+      <Button
+        label={count === undefined ? t('filters.apply') : t('filters.applyWithCount', { count })}
+        disabled={!filters || !isOnline}
+        onPress={() => setAppliedFilters(appliedFilters ?? filters)}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <Screen background="surface" header={header} footer={footer}>
+      <FormProvider {...form}>
+        <ScreenScrollView key={category} style={styles.body} contentContainerStyle={styles.content}>
+          {category === null ? (
+            <CategoryOverview filters={filters} onSelect={setCategory} />
+          ) : (
+            <CategoryFilters category={category} />
+          )}
+        </ScreenScrollView>
+      </FormProvider>
+      <DiscardGuard hasChanges={isDirty && !appliedFilters} />
+    </Screen>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  header: { borderBottomWidth: sizes.borderWidth, borderBottomColor: colors.border },
+  segments: { paddingHorizontal: spacing.screenPadding, paddingBottom: spacing.sm },
+  body: { backgroundColor: colors.background },
+  content: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,67 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { describeLimit, type QuantityFilter } from '@/entities/filter';
+import { useServices } from '@/shared/services';
+import { sizes, spacing, useTheme } from '@/shared/theme';
+
+import type { NumberEntry } from '../model/numberInput';
+import { findNearestStopIndex, listStops, type Stop } from '../model/steps';
+
+const THUMB_SIZE = 26;
+
+interface StepSliderProps {
+  definition: QuantityFilter;
+  value: NumberEntry;
+  onChange: (value: Stop) => void;
+  isInvalid?: boolean;
+}
+
+/** A slider whose evenly spaced positions stand for the filter's unevenly spaced steps. */
+export function StepSlider({
+  definition,
+  value,
+  onChange,
+  isInvalid = false,
+}: StepSliderProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const stops = listStops(definition);
+  const limit = typeof value === 'number' ? value : null;
+  const stopIndex = findNearestStopIndex(stops, limit);
+  const thumbColor = isInvalid ? colors.error : colors.selected;
+  const rangeColor = limit === null ? colors.borderEmphasis : thumbColor;
+
+  function selectStop(index: number): void {
+    // A typed value must survive the slider's report of the position that it was moved to.
+    if (index === stopIndex) return;
+    haptics.playSelection();
+    onChange(stops[index] ?? null);
+  }
+
+  return (
+    <Slider
+      accessibilityLabel={t(definition.labelKey)}
+      accessibilityValue={{ text: describeLimit(definition, limit) }}
+      aria-valuenow={stopIndex}
+      aria-valuemax={stops.length - 1}
+      value={stopIndex}
+      step={1}
+      maximumValue={stops.length - 1}
+      onValueChange={selectStop}
+      tapToSeek
+      thumbSize={THUMB_SIZE}
+      thumbTintColor={thumbColor}
+      minimumTrackTintColor={definition.bound === 'max' ? rangeColor : colors.borderEmphasis}
+      maximumTrackTintColor={definition.bound === 'min' ? rangeColor : colors.borderEmphasis}
+      style={styles.slider}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { height: sizes.minTouchTarget, marginTop: -spacing.xxs, marginBottom: -spacing.xs },
+});
