@@ -1,3 +1,53 @@
 import type { search as german } from '../de/search';
 
-export const search: typeof german = {};
+export const search: typeof german = {
+  clearText: 'Clear text',
+  saveAsOrder: 'Save as search order',
+  allCategories: 'All categories',
+  offline: 'Search and filters need a connection.',
+  suggestions: {
+    places: 'Places',
+    listings: 'Listings and companies',
+    showAll: 'All results for “{{q}}”',
+    withFilters_one: 'with {{count, number}} active filter',
+    withFilters_other: 'with {{count, number}} active filters',
+    placesFailed: 'Place search is unavailable right now',
+    placesFailedHint: 'You can still find listings and companies.',
+    listingsFailed: 'Name search is unavailable right now',
+    listingsFailedHint: 'You can still find places.',
+    emptyTitle: 'Nothing found',
+    emptyMessage: 'Check the spelling, or search for a postcode.',
+    searchAllCategories: 'Search all categories',
+    placeCredit: 'Place data: © GeoBasis-DE / BKG 2016 (modified), GeoNames (CC BY 4.0), OpenGeoDB',
+  },
+  recent: {
+    title: 'Recent searches',
+    clear: 'Clear',
+  },
+  regions: {
+    title: 'Logistics regions',
+    name: {
+      rhineMain: 'Rhine-Main',
+      hamburg: 'Hamburg',
+      berlin: 'Berlin/Brandenburg',
+      lowerRhine: 'Duisburg/Lower Rhine',
+      easternRuhr: 'Eastern Ruhr',
+      cologne: 'Cologne Lowland',
+      leipzig: 'Leipzig/Halle',
+      munich: 'Munich',
+    },
+  },
+  profile: {
+    title: 'Provider search profile',
+    teaser: 'By industry, service and process',
+    intro: 'You only see providers that meet every criterion.',
+    filterHint: 'You can add certificates afterwards, in the filters of the result list.',
+    clear: 'Clear',
+    alsoSaveAsOrder: 'Also save as search order',
+    save: 'Save and show results',
+    saveWithCount_one: 'Save and show {{count, number}} result',
+    saveWithCount_other: 'Save and show {{count, number}} results',
+    saveFailed: 'Profile not saved',
+    searchWithoutSaving: 'Search without saving',
+  },
+};

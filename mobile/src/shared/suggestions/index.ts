@@ -1,0 +1,2 @@
+export * from './HighlightedText';
+export * from './useSuggestions';
