@@ -1,3 +1,21 @@
-export function AccountEffects(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import {
+  useAccountSync,
+  useLiveEvents,
+  usePendingSignOuts,
+  useUserQueryCleanup,
+} from '@/entities/session';
+import { SignInPrompt, useSignInFlowEnd } from '@/features/sign-in';
+import { useFavouriteSync } from '@/features/sync-favourites';
+
+/** Runs the account's background work, whichever screen is open. */
+export function AccountEffects(): ReactElement {
+  useAccountSync();
+  useFavouriteSync();
+  useLiveEvents();
+  usePendingSignOuts();
+  useSignInFlowEnd();
+  useUserQueryCleanup();
+  return <SignInPrompt />;
 }

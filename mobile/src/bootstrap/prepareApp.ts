@@ -1,11 +1,20 @@
 import { loadAsync } from 'expo-font';
 
+import {
+  addServerClockInterceptor,
+  usePendingStore,
+  useServerClockStore,
+} from '@/entities/favourite';
 import { useSearchStore } from '@/entities/search';
+import { addSessionInterceptors, restoreSession } from '@/entities/session';
 import { setApiUrl } from '@/shared/api';
 import { restoreLanguage } from '@/shared/i18n';
 import type { Services } from '@/shared/services';
 import { fontAssets } from '@/shared/theme';
 import { iconFontAssets } from '@/shared/ui';
+
+addServerClockInterceptor();
+addSessionInterceptors();
 
 /** Loads what the first screen needs. It uses no network, so the app starts offline too. */
 export async function prepareApp(services: Services): Promise<void> {
@@ -13,6 +22,9 @@ export async function prepareApp(services: Services): Promise<void> {
   await Promise.allSettled([
     loadAsync({ ...fontAssets, ...iconFontAssets }),
     restoreLanguage(),
+    restoreSession(services.secureStore),
+    usePendingStore.persist.rehydrate(),
+    useServerClockStore.persist.rehydrate(),
     useSearchStore.persist.rehydrate(),
   ]);
 }

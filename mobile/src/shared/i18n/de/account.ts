@@ -1,1 +1,159 @@
-export const account = {};
+export const account = {
+  appName: 'Lagepunkt',
+  version: 'Version {{version}}',
+  benefit: {
+    title: 'Mehr mit Ihrem Konto',
+    favourites: 'Favoriten auf allen Geräten',
+    compare: 'Bis zu 4 Standorte vergleichen',
+    radar: 'Neue Treffer per Push erhalten',
+  },
+  prompt: {
+    favourite: {
+      title: 'Als Favorit speichern',
+      message: 'Melden Sie sich an. Danach speichern wir diesen Eintrag automatisch für Sie.',
+    },
+    order: {
+      title: 'Suche speichern',
+      message: 'Melden Sie sich an. Danach geht es direkt mit Ihrem Suchauftrag weiter.',
+    },
+  },
+  field: {
+    email: 'E-Mail',
+    password: 'Passwort',
+    showPassword: 'Passwort anzeigen',
+    hidePassword: 'Passwort verbergen',
+    passwordRule: 'Mindestens {{count}} Zeichen',
+    company: 'Unternehmen',
+    role: 'Funktion',
+    rolePlaceholder: 'z. B. Leitung Expansion',
+    optional: 'optional',
+  },
+  fieldError: {
+    email: 'Bitte geben Sie eine gültige E-Mail-Adresse ein.',
+    passwordMissing: 'Bitte geben Sie Ihr Passwort ein.',
+    passwordTooShort: 'Das Passwort braucht mindestens {{count}} Zeichen.',
+    tooLong: 'Bitte verwenden Sie höchstens {{count, number}} Zeichen.',
+  },
+  signIn: {
+    action: 'Anmelden',
+    tagline: 'Gute Standorte\nimmer im Blick.',
+    intro: 'Ihre Favoriten und Suchaufträge auf jedem Gerät.',
+    forgotPassword: 'Passwort vergessen?',
+    continueAsGuest: 'Als Gast fortfahren',
+    expired: {
+      title: 'Bitte erneut anmelden',
+      intro: 'Ihre Sitzung ist abgelaufen. Nach der Anmeldung geht es dort weiter, wo Sie waren.',
+    },
+  },
+  register: {
+    title: 'Registrieren',
+    invitation: 'Kostenlos registrieren',
+    heading: 'Ihr kostenloses Konto',
+    intro: 'Merken und vergleichen Sie Standorte und lassen Sie sich neue Treffer melden.',
+    privacyNote: 'So verarbeiten wir Ihre Daten:',
+    submit: 'Konto erstellen',
+  },
+  reset: {
+    title: 'Passwort vergessen',
+    heading: 'Neues Passwort anfordern',
+    intro: 'Wir senden Ihnen einen Link per E-Mail.',
+    submit: 'Link senden',
+    resubmit: 'Link erneut senden',
+    sent: {
+      title: 'Bitte prüfen Sie Ihr Postfach',
+      message: 'Wenn ein Konto zu dieser Adresse besteht, ist der Link unterwegs.',
+    },
+  },
+  summary: {
+    syncedAt: 'Synchronisiert um {{time}} Uhr',
+    syncedOn: 'Synchronisiert am {{date}}',
+    favourites_one: 'Favorit',
+    favourites_other: 'Favoriten',
+    orders_one: 'Suchauftrag',
+    orders_other: 'Suchaufträge',
+    radar: 'mit Radar',
+  },
+  profile: {
+    title: 'Profil',
+    heading: 'Ihre Angaben',
+    intro: 'Angemeldet als {{email}}',
+    notSet: 'Hinzufügen',
+    submit: 'Speichern',
+    saved: 'Profil gespeichert',
+  },
+  settings: 'Einstellungen und Hilfe',
+  notifications: {
+    title: 'Mitteilungen',
+    granted: 'Erlaubt',
+    denied: 'Aus',
+    undetermined: 'Nicht aktiviert',
+    undeterminedHint: 'Wir fragen Sie, sobald Sie das Radar für einen Suchauftrag einschalten.',
+  },
+  language: {
+    title: 'Sprache',
+    description: 'Gilt für die App, für E-Mails und für Mitteilungen.',
+    device: 'Wie auf dem Gerät',
+    de: 'Deutsch',
+    en: 'English',
+  },
+  signOut: {
+    action: 'Abmelden',
+    title: 'Trotzdem abmelden?',
+    message_one:
+      '{{count, number}} Änderung an Ihren Favoriten ist noch nicht synchronisiert und geht beim Abmelden verloren.',
+    message_other:
+      '{{count, number}} Änderungen an Ihren Favoriten sind noch nicht synchronisiert und gehen beim Abmelden verloren.',
+    confirm: 'Verwerfen und abmelden',
+    done: 'Sie sind abgemeldet',
+  },
+  deletion: {
+    action: 'Konto löschen',
+    title: 'Konto endgültig löschen?',
+    message:
+      'Ihre Favoriten, Suchaufträge und Ihr Suchprofil werden gelöscht. Das lässt sich nicht rückgängig machen.',
+    done: 'Ihr Konto wurde gelöscht',
+    failed: 'Löschen fehlgeschlagen',
+  },
+  feedback: {
+    title: 'Feedback und Fragen',
+    heading: 'Was können wir verbessern?',
+    intro: 'Sie senden Ihre Nachricht über Ihre E-Mail-App.',
+    directIntro: 'Sie können Ihre Nachricht auch direkt senden.',
+    subject: 'Betreff',
+    subjectMissing: 'Bitte geben Sie einen Betreff ein.',
+    text: 'Nachricht',
+    textMissing: 'Bitte schreiben Sie eine Nachricht.',
+    replyAddress: 'E-Mail für unsere Antwort',
+    openComposer: 'In E-Mail-App öffnen',
+    sendDirectly: 'Direkt senden',
+    copied: {
+      title: 'Text kopiert',
+      message:
+        'Kein E-Mail-Konto eingerichtet. Senden Sie den Text an {{recipient}} oder direkt von hier.',
+    },
+    sent: 'Vielen Dank für Ihre Nachricht',
+  },
+  legal: {
+    title: 'Datenschutz und Impressum',
+    documents: 'Rechtliches',
+    privacy: 'Datenschutzerklärung',
+    imprint: 'Impressum',
+    linkCopied: {
+      title: 'Link kopiert',
+      message: 'Kein Browser gefunden.',
+    },
+    credits: 'Quellen und Lizenzen',
+    credit: {
+      boundaries: {
+        title: 'Gemeinden und Grenzen',
+        source: '© GeoBasis-DE / BKG 2016 (Daten verändert), GeoNutzV',
+      },
+      places: { title: 'Orte und Ortsteile', source: 'GeoNames (Daten verändert), CC BY 4.0' },
+      postcodes: { title: 'Postleitzahlen', source: 'OpenGeoDB, gemeinfrei' },
+      font: {
+        title: 'Schrift Inter',
+        source: '© 2020 The Inter Project Authors, SIL Open Font License 1.1',
+      },
+    },
+  },
+};

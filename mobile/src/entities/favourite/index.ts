@@ -1,0 +1,20 @@
+export { changeFavourite } from './api/changeFavourite';
+export { buildFavouritesQuery } from './api/favouritesQuery';
+export {
+  type Favourites,
+  useFavouriteListing,
+  useFavouriteListings,
+  useFavourites,
+  useIsFavourite,
+} from './api/useFavourites';
+export { useOfflineFavourites } from './api/useOfflineFavourites';
+export type { FavouriteEntry, PendingChange } from './model/favourite';
+export { setFavouritesOwner } from './model/owner';
+export {
+  dequeueChanges,
+  discardPendingChanges,
+  getPendingChanges,
+  usePendingChanges,
+  usePendingStore,
+} from './model/pendingStore';
+export { addServerClockInterceptor, useServerClockStore } from './model/serverClock';

@@ -1,0 +1,1 @@
+export { useFavouriteSync } from './model/useFavouriteSync';

@@ -1,0 +1,2 @@
+export { useSetFavourite } from './model/useSetFavourite';
+export { FavouriteButton } from './ui/FavouriteButton';
