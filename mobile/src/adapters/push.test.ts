@@ -20,6 +20,7 @@ const library = jest.mocked(Notifications);
 const removeSubscription = jest.fn();
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+const UNDETERMINED = { status: 'undetermined', granted: false, canAskAgain: true };
 const DENIED = { status: 'denied', granted: false, canAskAgain: false };
 
 function buildNotification(data = { orderId: 'order-1' }) {
@@ -37,6 +38,7 @@ function emitTap(notification) {
 }
 
 beforeEach(() => {
+  library.getPermissionsAsync.mockResolvedValue(UNDETERMINED);
   library.requestPermissionsAsync.mockResolvedValue(GRANTED);
   library.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'device-token' });
   library.getLastNotificationResponse.mockReturnValue(null);
@@ -62,6 +64,14 @@ describe('register', () => {
     await devicePush.register();
 
     expect(channelIdsAtPrompt).toEqual(Platform.OS === 'android' ? ['radar'] : []);
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    library.getPermissionsAsync.mockResolvedValue(GRANTED);
+
+    await devicePush.register();
+
+    expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('returns null when the user denies permission', async () => {

@@ -29,6 +29,17 @@ function convertPermission({
   return !granted && canAskAgain ? 'undetermined' : status;
 }
 
+function getPermission(): Promise<PermissionStatus> {
+  return Notifications.getPermissionsAsync().then(convertPermission, () => 'denied');
+}
+
+/** A request can pause the app on Android even without a prompt, and resuming registers again. */
+async function requestPermission(): Promise<PermissionStatus> {
+  const permission = await getPermission();
+  if (permission !== 'undetermined') return permission;
+  return convertPermission(await Notifications.requestPermissionsAsync());
+}
+
 async function registerDevice(): Promise<PushRegistration | null> {
   if (Platform.OS === 'android') {
     // Android 13 shows its permission prompt only once a channel exists.
@@ -38,8 +49,7 @@ async function registerDevice(): Promise<PushRegistration | null> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const permission = await Notifications.requestPermissionsAsync();
-  if (convertPermission(permission) !== 'granted') return null;
+  if ((await requestPermission()) !== 'granted') return null;
   const deviceToken = await Notifications.getDevicePushTokenAsync();
   return { token: String(deviceToken.data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
 }
@@ -78,6 +88,6 @@ function subscribeToPushes(listener: (push: ReceivedPush) => void): () => void {
 export const devicePush: PushService = {
   // The token request rejects offline, and in an Android build without a Firebase configuration.
   register: () => registerDevice().catch(() => null),
-  getPermission: () => Notifications.getPermissionsAsync().then(convertPermission, () => 'denied'),
+  getPermission,
   onReceive: subscribeToPushes,
 };

@@ -106,6 +106,7 @@ export const orders = {
       polygon: 'Schieben Sie die Karte erst zu Ihrem Gebiet.',
     },
     applyViewport: 'Ausschnitt übernehmen',
+    drawHint: 'Loslassen übernimmt das Gebiet.',
     startDrawing: 'Gebiet zeichnen',
   },
   place: {

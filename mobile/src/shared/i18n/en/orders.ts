@@ -71,7 +71,7 @@ export const orders: typeof german = {
     categoryNote: 'Please choose one',
     categoryError: 'Please choose the category for this search order.',
     text: 'Search text',
-    textPlaceholder: 'Object or company',
+    textPlaceholder: 'Property or company',
     optional: 'optional',
     filters: 'Filters',
     noFilters: 'No filters set',
@@ -107,6 +107,7 @@ export const orders: typeof german = {
       polygon: 'First move the map to your area.',
     },
     applyViewport: 'Use this map area',
+    drawHint: 'Lift your finger to use the region.',
     startDrawing: 'Draw region',
   },
   place: {

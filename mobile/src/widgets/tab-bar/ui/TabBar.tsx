@@ -1,26 +1,39 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Animated } from 'react-native';
 
+import { countNewMatches, useOrders } from '@/entities/search-order';
+import { useUser } from '@/entities/session';
 import { defineStyles, sizes } from '@/shared/theme';
 
 import { TABS } from '../model/tabs';
 import { TabButton } from './TabButton';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const selectedRouteName = state.routes[state.index]?.name;
+  const { data: orders = [] } = useOrders(useUser()?.id);
+  const selectedRoute = state.routes[state.index];
+  const screenStyle = selectedRoute && descriptors[selectedRoute.key]?.options.tabBarStyle;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Animated.View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }, screenStyle]}
+    >
       {TABS.map((tab) => (
         <TabButton
           key={tab.routeName}
           tab={tab}
-          isSelected={tab.routeName === selectedRouteName}
+          isSelected={tab.routeName === selectedRoute?.name}
+          newCount={tab.routeName === 'alerts' ? countNewMatches(orders) : 0}
           onPress={() => navigation.navigate(tab.routeName)}
         />
       ))}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,0 +1,3 @@
+export { OrderFormLayout as default } from '@/pages/order-form';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,1 @@
+export { OrderFiltersPage as default } from '@/pages/order-form';

@@ -1,0 +1,1 @@
+export { OrderFormPage as default } from '@/pages/order-form';

@@ -1,0 +1,1 @@
+export { OrderMapPage as default } from '@/pages/order-form';

@@ -1,0 +1,1 @@
+export { OrderPlacePage as default } from '@/pages/order-form';

@@ -1,0 +1,2 @@
+export { DeleteOrderDialog } from './ui/DeleteOrderDialog';
+export { OrderLimitDialog } from './ui/OrderLimitDialog';

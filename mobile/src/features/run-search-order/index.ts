@@ -1,0 +1,2 @@
+export { useRunOrder } from './api/useRunOrder';
+export { useOrderPushes } from './model/useOrderPushes';

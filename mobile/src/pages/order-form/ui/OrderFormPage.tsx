@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useIsOnline } from '@/shared/api';
+import { spacing } from '@/shared/theme';
+import { NavigationBar, OfflineBanner, Screen, ScreenScrollView } from '@/shared/ui';
+
+import { usePlaceName } from '../api/usePlaceName';
+import { suggestName } from '../model/suggestName';
+import { useOrderFormValues } from '../model/useOrderForm';
+import { AreaField } from './AreaField';
+import { CategoryField, FiltersField, NameField, RadarField, SearchTextField } from './fields';
+import { SaveBar } from './SaveBar';
+
+export function OrderFormPage(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const values = useOrderFormValues();
+  const suggestedName = suggestName(values, usePlaceName(values.area));
+  const title = t(values.editedOrderId ? 'orders.form.editTitle' : 'orders.form.newTitle');
+  return (
+    <Screen
+      header={<NavigationBar title={title} dismissal="close" />}
+      footer={<SaveBar suggestedName={suggestedName} />}
+    >
+      <ScreenScrollView contentContainerStyle={styles.fields}>
+        {!isOnline && <OfflineBanner message={t('orders.form.offlineHint')} />}
+        <NameField suggestedName={suggestedName} />
+        <CategoryField />
+        <SearchTextField />
+        <AreaField />
+        <FiltersField />
+        <RadarField />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: spacing.sm, paddingTop: spacing.md } });
