@@ -1,20 +1,30 @@
 import { composeAsync } from 'expo-mail-composer';
 
-import type { MailService } from '@/shared/services';
+import type { MailDraft, MailService } from '@/shared/services';
 
 import { deviceLinks } from './links';
 
+function buildMailtoUrl({ recipient, subject, body }: MailDraft): string {
+  const address = recipient.split('@').map(encodeURIComponent).join('@');
+  // RFC 6068 requires CRLF line breaks.
+  const encodedBody = encodeURIComponent(body.replace(/\r?\n/g, '\r\n'));
+  return `mailto:${address}?subject=${encodeURIComponent(subject)}&body=${encodedBody}`;
+}
+
+/** iOS rejects a second tap that arrives while the composer is opening. */
+function isComposerOpen(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_OPERATION_IN_PROGRESS';
+}
+
 export const deviceMail: MailService = {
-  async openComposer({ recipient, subject, body }) {
+  async openComposer(draft) {
+    const { recipient, subject, body } = draft;
     try {
       await composeAsync({ recipients: [recipient], subject, body });
       return true;
-    } catch {
+    } catch (error) {
       // On iOS the composer needs an account in Apple Mail, while mailto: opens any mail app.
-      const query = `subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`;
-      return deviceLinks.openUrl(
-        `mailto:${recipient.split('@').map(encodeURIComponent).join('@')}?${query}`,
-      );
+      return isComposerOpen(error) || deviceLinks.openUrl(buildMailtoUrl(draft));
     }
   },
 };
