@@ -1,10 +1,16 @@
 export { buildListingQuery } from './api/listingQuery';
+export { buildShareUrl, formatPostalAddress } from './model/addresses';
 export { getKeyFigure } from './model/cardFacts';
+export { type FactKey, formatFlag } from './model/factDefinitions';
+export * from './model/factLists';
+export * from './model/facts';
+export { collectFactValues, type FactValues } from './model/factValues';
 export { CATEGORY_ICONS, POI_ICONS } from './model/icons';
 export { type ListingPreview, openListing } from './model/listing';
 export { CategoryBadge } from './ui/CategoryBadge';
 export { CategoryDisc } from './ui/CategoryDisc';
 export { CategorySegments } from './ui/CategorySegments';
+export { FlagIcon } from './ui/FlagIcon';
 export { KeyFigureText } from './ui/KeyFigureText';
 export { ListingCard, ListingCardSkeleton } from './ui/ListingCard';
 export { ListingImage } from './ui/ListingImage';

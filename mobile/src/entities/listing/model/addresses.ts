@@ -1,0 +1,11 @@
+import { type ListingDetail, resolveServerUrl } from '@/shared/api';
+
+export function formatPostalAddress({ street, postcode, city }: ListingDetail): string {
+  const town = postcode ? `${postcode} ${city}` : city;
+  return street ? `${street}, ${town}` : town;
+}
+
+/** Returns the address of the public exposé, which needs no app. */
+export function buildShareUrl(listingId: string): string {
+  return resolveServerUrl(`/share/${listingId}`);
+}

@@ -1,0 +1,1 @@
+export { useListingDetails } from './api/useListingDetails';

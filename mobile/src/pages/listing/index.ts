@@ -1,0 +1,2 @@
+export { ListingPage } from './ui/ListingPage';
+export { SiteMapPage } from './ui/SiteMapPage';
