@@ -1,4 +1,4 @@
-import { hashKey, keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
 import { searchListings } from '@/shared/api';
@@ -19,7 +19,6 @@ export function useMatchCount(criteria: Criteria | null): number | undefined {
     queryFn: debouncedCriteria
       ? async ({ signal }) => (await searchListings(debouncedCriteria, { signal })).totalCount
       : skipToken,
-    placeholderData: keepPreviousData,
   });
-  return criteria ? matchCount : undefined;
+  return isSameCriteria(criteria, debouncedCriteria) ? matchCount : undefined;
 }

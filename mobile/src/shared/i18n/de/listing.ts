@@ -63,7 +63,7 @@ export const listing = {
   landUse: {
     gi: 'Industrie (GI)',
     ge: 'Gewerbe (GE)',
-    gee: 'Eingeschränktes Gewerbe (GEe)',
+    gee: 'Einge\u00ADschränktes Gewerbe (GEe)',
     mi: 'Mischgebiet (MI)',
     so: 'Sondergebiet (SO)',
   },
@@ -77,7 +77,7 @@ export const listing = {
   planStatus: {
     binding: 'Rechtskräftig',
     in_preparation: 'In Aufstellung',
-    preparatory: 'Im Flächennutzungsplan',
+    preparatory: 'Im Flächen\u00ADnutzungsplan',
     potential: 'Potenzialfläche',
   },
   offer: {

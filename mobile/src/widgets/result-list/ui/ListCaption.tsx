@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { SearchResults } from '@/entities/search';
+import { type SearchResults, useSearchCriteria } from '@/entities/search';
+import { openOrderForm } from '@/features/save-search-order';
 import { spacing } from '@/shared/theme';
-import { Icon, Text } from '@/shared/ui';
+import { Icon, Text, TextLink } from '@/shared/ui';
 
-/** Says from where the cards' distances are measured. */
+/** Says from where the cards' distances are measured, and offers to save the search. */
 export function ListCaption({
   results: { origin, resultSet },
 }: {
   results: SearchResults;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const criteria = useSearchCriteria();
   if (resultSet?.source === 'cache') return null;
   return (
     <View style={styles.row}>
@@ -20,11 +22,23 @@ export function ListCaption({
       <Text variant="caption" color="textTertiary" style={styles.origin}>
         {t(`map.origin.${origin.type}`, { place: origin.label })}
       </Text>
+      {resultSet?.source === 'server' && (
+        <TextLink
+          icon="bell-plus-outline"
+          label={t('map.sheet.save')}
+          onPress={() => openOrderForm(criteria)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.xxs,
+  },
   origin: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeFilters, removeFilter } from '@/entities/filter';
 import {
   type ResultView,
   updateSearch,
@@ -19,7 +20,8 @@ interface NoResultsProps {
 
 export function NoResults({ relaxation, view }: NoResultsProps): ReactElement {
   const { t } = useTranslation();
-  const scope = useSearchStore((state) => state.scope);
+  const { scope, filters, categories } = useSearchStore();
+  const activeFilters = describeFilters(filters, categories);
   const isNationwide = useIsShowingGermany() || scope.type === 'nationwide';
 
   function suggestChange(): Pick<EmptyStateProps, 'message' | 'action'> {
@@ -31,6 +33,17 @@ export function NoResults({ relaxation, view }: NoResultsProps): ReactElement {
         action: {
           label: t('map.empty.widenRadius', { radius }),
           onPress: () => updateSearch({ scope: { ...scope, radiusKm }, requestedView: view }),
+        },
+      };
+    }
+    if (relaxation?.type === 'filter') {
+      const { path, totalCount } = relaxation;
+      const filter = activeFilters.find((candidate) => candidate.path === path)?.label;
+      return {
+        message: t('map.empty.filterMessage', { filter, count: totalCount }),
+        action: {
+          label: t('map.empty.dropFilter'),
+          onPress: () => updateSearch({ filters: removeFilter(filters, path) }),
         },
       };
     }
@@ -58,6 +71,11 @@ export function NoResults({ relaxation, view }: NoResultsProps): ReactElement {
       tone="neutral"
       isCompact={view !== 'list'}
       title={t(scope.type === 'radius' ? 'map.empty.titleInRadius' : 'map.empty.title')}
+      secondaryAction={
+        activeFilters.length > 0
+          ? { label: t('map.empty.resetFilters'), onPress: () => updateSearch({ filters: {} }) }
+          : undefined
+      }
       {...suggestChange()}
     />
   );

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { ListingCard } from '@/entities/listing';
+import { FavouriteButton } from '@/features/toggle-favourite';
 import type { ListingSummary } from '@/shared/api';
 
 interface ResultCardProps {
@@ -14,5 +15,12 @@ export const ResultCard = memo(function ResultCard({
   isNew,
   onOpen,
 }: ResultCardProps): ReactElement {
-  return <ListingCard listing={listing} isNew={isNew} onPress={() => onOpen(listing.id)} />;
+  return (
+    <ListingCard
+      listing={listing}
+      isNew={isNew}
+      onPress={() => onOpen(listing.id)}
+      action={<FavouriteButton listing={listing} />}
+    />
+  );
 });

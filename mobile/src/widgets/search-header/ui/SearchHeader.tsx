@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type ResultSet, type ResultView, useSearchStore } from '@/entities/search';
+import { describeFilters, removeFilter } from '@/entities/filter';
+import { type ResultSet, type ResultView, updateSearch, useSearchStore } from '@/entities/search';
 import { useIsOnline } from '@/shared/api';
 import { defineStyles, sizes, spacing } from '@/shared/theme';
-import { OfflineBanner } from '@/shared/ui';
+import { OfflineBanner, RemovableChip } from '@/shared/ui';
 
 import { CategoryToggles } from './CategoryToggles';
 import { RadiusButton } from './RadiusButton';
@@ -34,6 +35,9 @@ export function SearchHeader({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const scope = useSearchStore((state) => state.scope);
+  const filters = useSearchStore((state) => state.filters);
+  const categories = useSearchStore((state) => state.categories);
+  const activeFilters = describeFilters(filters, categories);
   const isFloating = view !== 'list';
   const isFromCache = resultSet !== undefined && resultSet.source !== 'server';
 
@@ -42,16 +46,23 @@ export function SearchHeader({
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.header, !isFloating && styles.opaque, { paddingTop: insets.top + spacing.xs }]}
     >
-      <SearchSummaryBar filterCount={0} isFloating={isFloating} />
+      <SearchSummaryBar filterCount={activeFilters.length} isFloating={isFloating} />
       {isOnline && <CategoryToggles counts={resultSet?.countsByCategory} isFloating={isFloating} />}
-      {isOnline && scope.type === 'radius' && (
+      {isOnline && (scope.type === 'radius' || activeFilters.length > 0) && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           style={styles.chipRow}
           contentContainerStyle={styles.chips}
         >
-          <RadiusButton area={scope} view={view} />
+          {scope.type === 'radius' && <RadiusButton area={scope} view={view} />}
+          {activeFilters.map(({ path, label }) => (
+            <RemovableChip
+              key={path}
+              label={label}
+              onRemove={() => updateSearch({ filters: removeFilter(filters, path) })}
+            />
+          ))}
         </ScrollView>
       )}
       {!isOnline || isFromCache ? (
