@@ -8,6 +8,7 @@ import {
 } from '@/entities/session';
 import { SignInPrompt, useSignInFlowEnd } from '@/features/sign-in';
 import { useFavouriteSync } from '@/features/sync-favourites';
+import { useProviderProfileSync } from '@/features/sync-provider-profile';
 
 /** Runs the account's background work, whichever screen is open. */
 export function AccountEffects(): ReactElement {
@@ -15,6 +16,7 @@ export function AccountEffects(): ReactElement {
   useFavouriteSync();
   useLiveEvents();
   usePendingSignOuts();
+  useProviderProfileSync();
   useSignInFlowEnd();
   useUserQueryCleanup();
   return <SignInPrompt />;

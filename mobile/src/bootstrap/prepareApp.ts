@@ -5,8 +5,10 @@ import {
   usePendingStore,
   useServerClockStore,
 } from '@/entities/favourite';
+import { useProviderProfileStore } from '@/entities/provider-profile';
 import { useSearchStore } from '@/entities/search';
 import { addSessionInterceptors, restoreSession } from '@/entities/session';
+import { useRecentSearchStore } from '@/features/run-search';
 import { setApiUrl } from '@/shared/api';
 import { restoreLanguage } from '@/shared/i18n';
 import type { Services } from '@/shared/services';
@@ -24,6 +26,8 @@ export async function prepareApp(services: Services): Promise<void> {
     restoreLanguage(),
     restoreSession(services.secureStore),
     usePendingStore.persist.rehydrate(),
+    useProviderProfileStore.persist.rehydrate(),
+    useRecentSearchStore.persist.rehydrate(),
     useServerClockStore.persist.rehydrate(),
     useSearchStore.persist.rehydrate(),
   ]);

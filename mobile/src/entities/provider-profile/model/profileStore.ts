@@ -10,10 +10,9 @@ interface ProfileState {
   ownerId: string | null;
 }
 
-const INITIAL_STATE: ProfileState = {
-  profile: { industries: [], services: [], processes: [] },
-  ownerId: null,
-};
+export const EMPTY_PROFILE: ProviderProfile = { industries: [], services: [], processes: [] };
+
+const INITIAL_STATE: ProfileState = { profile: EMPTY_PROFILE, ownerId: null };
 
 export const useProviderProfileStore = create<ProfileState>()(
   persist(() => INITIAL_STATE, {

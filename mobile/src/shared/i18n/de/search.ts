@@ -5,6 +5,8 @@ export const search = {
   offline: 'Suche und Filter brauchen eine Verbindung.',
   suggestions: {
     places: 'Orte',
+    morePlaces_one: '{{count, number}} weiterer Ort',
+    morePlaces_other: '{{count, number}} weitere Orte',
     listings: 'Objekte und Firmen',
     showAll: 'Alle Treffer für „{{q}}“',
     withFilters_one: 'mit {{count, number}} aktiven Filter',

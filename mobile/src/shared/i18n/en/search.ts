@@ -7,6 +7,8 @@ export const search: typeof german = {
   offline: 'Search and filters need a connection.',
   suggestions: {
     places: 'Places',
+    morePlaces_one: '{{count, number}} more place',
+    morePlaces_other: '{{count, number}} more places',
     listings: 'Listings and companies',
     showAll: 'All results for “{{q}}”',
     withFilters_one: 'with {{count, number}} active filter',

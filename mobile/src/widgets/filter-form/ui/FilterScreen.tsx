@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +28,7 @@ interface FilterScreenProps<InitialCategory> {
   initialFilters: Filters;
   /** The rest of the search, for the count on the button. */
   criteria: Criteria;
-  onApply: (selection: { category: Category | InitialCategory; filters: Filters }) => void;
+  onApply: (selection: { category: Category | NoInfer<InitialCategory>; filters: Filters }) => void;
   onClose: () => void;
 }
 
@@ -43,18 +43,14 @@ export function FilterScreen<InitialCategory extends Category | null>({
   const styles = useStyles();
   const isOnline = useIsOnline();
   const [category, setCategory] = useState<Category | InitialCategory>(initialCategory);
-  const { form, filters, canClear, clearFilters } = useFilterForm(initialFilters);
-  const { errors, isDirty } = form.formState;
+  const { form, filters, hasChanges, canClear, clearFilters, finishEditing } = useFilterForm(
+    initialFilters,
+    (editedFilters) => onApply({ category, filters: editedFilters }),
+  );
+  const { errors } = form.formState;
   const otherInvalidCategory = CATEGORIES.find((other) => other !== category && errors[other]);
   const categories = category === null ? criteria.categories : [category];
   const count = useMatchCount(filters && isOnline ? { ...criteria, categories, filters } : null);
-
-  // `onApply` closes the screen, so it has to wait for the render that releases the discard guard.
-  const [appliedFilters, setAppliedFilters] = useState<Filters>();
-  const reportSelection = useEffectEvent((filters: Filters) => onApply({ category, filters }));
-  useEffect(() => {
-    if (appliedFilters) reportSelection(appliedFilters);
-  }, [appliedFilters]);
 
   function toggleCategory(pressedCategory: Category): void {
     const isDeselected = pressedCategory === category && initialCategory === null;
@@ -89,7 +85,7 @@ export function FilterScreen<InitialCategory extends Category | null>({
       <Button
         label={count === undefined ? t('filters.apply') : t('filters.applyWithCount', { count })}
         disabled={!filters || !isOnline}
-        onPress={() => setAppliedFilters(appliedFilters ?? filters)}
+        onPress={finishEditing}
       />
     </ActionBar>
   );
@@ -105,7 +101,7 @@ export function FilterScreen<InitialCategory extends Category | null>({
           )}
         </ScreenScrollView>
       </FormProvider>
-      <DiscardGuard hasChanges={isDirty && !appliedFilters} />
+      <DiscardGuard hasChanges={hasChanges} />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { FiltersPage as default } from '@/pages/filters';

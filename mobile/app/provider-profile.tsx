@@ -1,0 +1,1 @@
+export { ProviderProfilePage as default } from '@/pages/provider-profile';

@@ -1,0 +1,1 @@
+export { useProviderProfileSync, useSaveProviderProfile } from './api/accountProfile';

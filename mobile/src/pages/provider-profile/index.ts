@@ -1,0 +1,1 @@
+export { ProviderProfilePage } from './ui/ProviderProfilePage';

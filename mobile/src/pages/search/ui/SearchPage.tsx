@@ -1,0 +1,103 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { CategorySegments } from '@/entities/listing';
+import { usePlaceSuggestions } from '@/entities/place';
+import { type Search, updateSearch } from '@/entities/search';
+import { getSingleCategory, runSearch, useSearchOutsideMap } from '@/features/run-search';
+import { CATEGORIES, type Category, useIsOnline } from '@/shared/api';
+import { spacing } from '@/shared/theme';
+import { Screen, ScreenScrollView, TabHeader } from '@/shared/ui';
+
+import { useListingSuggestions } from '../api/useListingSuggestions';
+import { SearchField } from './SearchField';
+import { SearchOverview } from './SearchOverview';
+import { SuggestionList } from './SuggestionList';
+
+export function SearchPage(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const search = useSearchOutsideMap();
+  const category = getSingleCategory(search.categories);
+  const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const [isEditing, setIsEditing] = useState(false);
+  const q = isOnline ? text.trim() : '';
+  const places = usePlaceSuggestions(q);
+  const listings = useListingSuggestions(q, category);
+
+  const { focus } = useLocalSearchParams();
+  useFocusEffect(
+    useCallback(() => {
+      if (focus !== 'true') return;
+      inputRef.current?.focus();
+      router.setParams({ focus: undefined });
+    }, [focus]),
+  );
+
+  function stopEditing(): void {
+    inputRef.current?.blur();
+    setIsEditing(false);
+    setText('');
+  }
+
+  function submitSearch(changes: Pick<Search, 'q' | 'scope'>): void {
+    stopEditing();
+    runSearch({ ...search, ...changes });
+  }
+
+  function submitText(): void {
+    submitSearch({ q, scope: { type: 'nationwide' } });
+  }
+
+  function toggleCategory(pressedCategory: Category): void {
+    updateSearch({ categories: pressedCategory === category ? CATEGORIES : [pressedCategory] });
+  }
+
+  return (
+    <Screen header={!isEditing && <TabHeader title={t('common.tabs.search')} />}>
+      <View style={styles.controls}>
+        <CategorySegments value={category} onChange={toggleCategory} />
+        <SearchField
+          ref={inputRef}
+          text={text}
+          onChangeText={setText}
+          onFocus={() => setIsEditing(true)}
+          onSubmit={submitText}
+          onCancel={isEditing ? stopEditing : undefined}
+        />
+      </View>
+      <ScreenScrollView
+        key={q ? 'suggestions' : 'overview'}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.content, q === '' && styles.overview]}
+      >
+        {q ? (
+          <SuggestionList
+            q={q}
+            search={search}
+            places={places}
+            listings={listings}
+            onSelectArea={(scope) => submitSearch({ q: '', scope })}
+            onShowAll={submitText}
+          />
+        ) : (
+          <SearchOverview search={search} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.screenPadding,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxs,
+  },
+  content: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  overview: { paddingTop: spacing.xxs },
+});
