@@ -1,0 +1,1 @@
+export { useOpenLegalPage } from './model/useOpenLegalPage';
