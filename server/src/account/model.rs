@@ -21,7 +21,7 @@ pub struct User {
     pub created_at: DateTime<Utc>,
 }
 
-/// A company or role, trimmed. Blank text is the same as null.
+/// A company or role, as one trimmed line. Blank text is the same as null.
 #[derive(Default, Deserialize, Validate)]
 #[serde(from = "Option<String>")]
 #[garde(transparent)]
@@ -37,8 +37,8 @@ impl ProfileText {
 
 impl From<Option<String>> for ProfileText {
     fn from(text: Option<String>) -> Self {
-        let trimmed = text.as_deref().map(str::trim);
-        Self(trimmed.filter(|text| !text.is_empty()).map(str::to_owned))
+        let line = text.unwrap_or_default().replace(char::is_control, " ");
+        Self(Some(line.trim().to_owned()).filter(|line| !line.is_empty()))
     }
 }
 

@@ -64,9 +64,12 @@ async fn upgrade_connection(
         .read_buffer_size(MAX_MESSAGE_BYTES)
         .max_frame_size(MAX_MESSAGE_BYTES)
         .max_message_size(MAX_MESSAGE_BYTES);
-    let socket_tasks = state.socket_tasks.clone();
-    Ok(upgrade
-        .on_upgrade(move |socket| socket_tasks.track_future(Connection { state, socket }.run())))
+    // Taken before the upgrade, so that a shutdown during the upgrade waits for this socket too.
+    let task_token = state.socket_tasks.token();
+    Ok(upgrade.on_upgrade(async move |socket| {
+        Connection { state, socket }.run().await;
+        drop(task_token);
+    }))
 }
 
 struct Connection {

@@ -1,1 +1,14 @@
-
+mod cleanup;
+mod deletion;
+mod events;
+mod favourite_order;
+mod favourites;
+mod feedback;
+mod isolation;
+mod password_reset;
+mod profile;
+mod push_tokens;
+mod rate_limit;
+mod registration;
+mod sessions;
+mod sign_in;

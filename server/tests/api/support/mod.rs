@@ -1,4 +1,10 @@
 pub mod app;
 pub mod catalogue;
+pub mod database;
+pub mod errors;
+pub mod favourites;
+pub mod mail;
 pub mod push;
+pub mod smtp;
+pub mod socket;
 pub mod users;

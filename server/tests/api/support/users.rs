@@ -1,9 +1,13 @@
-use axum_test::TestResponse;
+use axum::http::Method;
+use axum_test::{TestRequest, TestResponse};
 use serde_json::{Value, json};
+use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::app::TestApp;
 
+pub const EMAIL: &str = "anna@example.com";
+pub const OTHER_EMAIL: &str = "ben@example.com";
 pub const PASSWORD: &str = "correct-test-password";
 
 /// A user with one session.
@@ -24,6 +28,14 @@ impl From<TestResponse> for TestUser {
 }
 
 impl TestApp {
+    /// Starts with the user `EMAIL`, and with the listings `a`, `b` and `c`.
+    pub async fn start_with_user(pool: &PgPool) -> (Self, TestUser) {
+        let listings = ["a", "b", "c"].map(|id| json!({ "id": id }));
+        let app = Self::start_with_listings(pool, listings).await;
+        let user = app.create_test_user(EMAIL).await;
+        (app, user)
+    }
+
     pub async fn create_test_user(&self, email: &str) -> TestUser {
         let registration = json!({ "email": email, "password": PASSWORD });
         let request = self.server.post("/auth/register").json(&registration);
@@ -40,10 +52,30 @@ impl TestApp {
         self.server.post("/auth/login").json(&credentials).await
     }
 
-    pub async fn register_push_token(&self, user: &TestUser, token: &str) {
+    pub fn request_as(&self, user: &TestUser, method: Method, path: &str) -> TestRequest {
         self.server
-            .put("/account/push-token")
+            .method(method, path)
             .authorization_bearer(&user.token)
+    }
+
+    pub async fn get_account(&self, user: &TestUser) -> TestResponse {
+        self.request_as(user, Method::GET, "/account").await
+    }
+
+    pub async fn sign_out(&self, user: &TestUser) {
+        self.request_as(user, Method::POST, "/auth/logout")
+            .expect_success()
+            .await;
+    }
+
+    pub async fn delete_account(&self, user: &TestUser) {
+        self.request_as(user, Method::DELETE, "/account")
+            .expect_success()
+            .await;
+    }
+
+    pub async fn register_push_token(&self, user: &TestUser, token: &str) {
+        self.request_as(user, Method::PUT, "/account/push-token")
             .json(&json!({ "token": token, "platform": "ios" }))
             .await
             .assert_status_success();

@@ -1,1 +1,4 @@
-
+mod forms;
+mod legal;
+mod pages;
+mod share;
