@@ -230,3 +230,23 @@ fn build_columns(
         })
         .collect()
 }
+
+#[cfg(test)]
+mod tests {
+    use itertools::Itertools;
+
+    use super::LISTING_SCHEMA;
+
+    /// The API tests import the example to check each column against the database.
+    #[test]
+    fn the_example_file_has_every_column() {
+        let example = include_str!("../../data/examples/listings.csv");
+
+        let names = LISTING_SCHEMA
+            .columns
+            .iter()
+            .map(|column| column.name)
+            .join(",");
+        assert_eq!(example.lines().next().unwrap(), names);
+    }
+}

@@ -88,3 +88,28 @@ impl fmt::Display for Diagnostics {
         Ok(())
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn counts_the_errors_of_a_column_beyond_the_listed_ones() {
+        let mut diagnostics = Diagnostics::default();
+        for row_number in 1..=25 {
+            diagnostics.add_error(CellError {
+                row_number,
+                column: "lat".into(),
+                found: "0".into(),
+                expected: "51".into(),
+            });
+        }
+
+        let message = diagnostics.to_string();
+
+        assert!(
+            message
+                .ends_with("row 20, column lat: found 0, expected 51\n  and 5 more in column lat")
+        );
+    }
+}

@@ -1,3 +1,5 @@
+use std::ops::RangeInclusive;
+
 use anyhow::ensure;
 use csv::{ReaderBuilder, StringRecord};
 use encoding_rs::UTF_8;
@@ -11,6 +13,7 @@ use crate::import::errors::{CellError, Diagnostics};
 use crate::import::header::is_header;
 
 const DELIMITERS: [u8; 3] = [b',', b';', b'\t'];
+const QUOTING_ADVICE: &str = "quote a value that contains the delimiter or a line break";
 
 struct CsvRow {
     row: Row,
@@ -27,12 +30,16 @@ pub fn parse_csv(bytes: &[u8], schema: &'static Schema) -> anyhow::Result<Sheet>
 
     for delimiter in DELIMITERS {
         let mut rows = read_rows(strip_separator_line(&text), delimiter);
-        let header = rows
-            .by_ref()
-            .take(HEADER_SEARCH_ROW_COUNT)
-            .find(|candidate| is_header(&candidate.row, schema));
-        if let Some(header) = header {
-            return collect_sheet(header, rows);
+        let mut title_rows = Vec::new();
+        for candidate in rows.by_ref().take(HEADER_SEARCH_ROW_COUNT) {
+            if is_header(&candidate.row, schema) {
+                return build_sheet(
+                    title_rows,
+                    candidate,
+                    rows.take(MAX_ROW_COUNT + 1).collect(),
+                );
+            }
+            title_rows.push(candidate.row);
         }
     }
     Err(build_missing_header_error(
@@ -49,20 +56,33 @@ fn strip_separator_line(text: &str) -> &str {
     }
 }
 
-fn collect_sheet(header: CsvRow, data_rows: impl Iterator<Item = CsvRow>) -> anyhow::Result<Sheet> {
-    let column_count = header
-        .row
-        .cells
-        .last_key_value()
-        .map_or(0, |(index, _)| index + 1);
-    let header = check_row_shape(header, column_count)?;
+fn build_sheet(
+    title_rows: Vec<Row>,
+    header: CsvRow,
+    data_rows: Vec<CsvRow>,
+) -> anyhow::Result<Sheet> {
+    let last_header_cell = header.row.cells.last_key_value();
+    let column_count = last_header_cell.map_or(0, |(index, _)| index + 1);
+    // Every row may end in a delimiter. In single rows, an extra one has shifted the values.
+    let shortest_row_length = data_rows
+        .iter()
+        .map(|row| row.field_count)
+        .min()
+        .unwrap_or(0);
+    let field_counts = column_count..=header.field_count.max(shortest_row_length);
+
+    let header = check_row_shape(header, &field_counts)?;
     let mut diagnostics = Diagnostics::default();
     let rows = data_rows
-        .take(MAX_ROW_COUNT + 1)
-        .filter_map(|row| diagnostics.check_result(check_row_shape(row, column_count)))
+        .into_iter()
+        .filter_map(|row| diagnostics.check_result(check_row_shape(row, &field_counts)))
         .collect();
     diagnostics.ensure_no_errors()?;
-    Ok(Sheet { header, rows })
+    Ok(Sheet {
+        title_rows,
+        header,
+        rows,
+    })
 }
 
 /// Yields the non-empty rows.
@@ -122,31 +142,28 @@ fn find_misquoted_field(record: &StringRecord, mut source: &str) -> Option<usize
     None
 }
 
-fn check_row_shape(csv_row: CsvRow, column_count: usize) -> Result<Row, CellError> {
-    let CsvRow {
-        row,
-        field_count,
-        misquoted_field_index,
-    } = csv_row;
-    if let Some(index) = misquoted_field_index {
+fn check_row_shape(
+    csv_row: CsvRow,
+    field_counts: &RangeInclusive<usize>,
+) -> Result<Row, CellError> {
+    let row = csv_row.row;
+    let column_count = *field_counts.start();
+    if let Some(index) = csv_row.misquoted_field_index {
         let expected =
             "an opening quote at the very start of the cell and a closing quote at its end";
         return Err(row.build_error(index, expected));
     }
-    if field_count < column_count {
-        return Err(CellError {
-            found: "the end of the row".to_owned(),
-            ..row.build_error(
-                field_count,
-                format!("{column_count} cells, as in the header"),
-            )
-        });
-    }
     if let Some((&index, _)) = row.cells.range(column_count..).next() {
-        let expected = format!(
-            "no value beyond the header's {column_count} columns; quote a value that contains the delimiter"
-        );
+        let expected =
+            format!("no value beyond the header's {column_count} columns; {QUOTING_ADVICE}");
         return Err(row.build_error(index, expected));
+    }
+    if !field_counts.contains(&csv_row.field_count) {
+        let expected = format!("{column_count}, as in the header; {QUOTING_ADVICE}");
+        return Err(CellError {
+            found: format!("a row length of {}", csv_row.field_count),
+            ..row.build_error(csv_row.field_count.min(column_count), expected)
+        });
     }
     Ok(row)
 }

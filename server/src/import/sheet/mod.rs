@@ -22,6 +22,8 @@ const ZIP_SIGNATURE: &[u8] = b"PK\x03\x04";
 const FORMAT_ADVICE: &str = "save it as \"CSV UTF-8\" or XLSX";
 
 pub struct Sheet {
+    /// The non-empty rows above the header.
+    pub title_rows: Vec<Row>,
     pub header: Row,
     /// The non-empty rows below the header.
     pub rows: Vec<Row>,

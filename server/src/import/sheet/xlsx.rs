@@ -38,12 +38,16 @@ pub fn parse_xlsx(bytes: &[u8], schema: &'static Schema) -> anyhow::Result<Sheet
     mark_formulas_without_result(&mut workbook, &sheet_name, &mut grid)?;
     mark_merged_cells(&mut workbook, &sheet_name, &header, &mut grid)?;
 
-    let rows = grid
+    let (title_rows, rows) = grid
         .0
         .into_values()
-        .filter(|row| row.number > header.number)
-        .collect();
-    Ok(Sheet { header, rows })
+        .filter(|row| row.number != header.number)
+        .partition(|row| row.number < header.number);
+    Ok(Sheet {
+        title_rows,
+        header,
+        rows,
+    })
 }
 
 /// Returns the name and the header row of the one visible worksheet that has a header.

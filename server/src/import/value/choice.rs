@@ -7,11 +7,13 @@ use unicode_normalization::UnicodeNormalization;
 
 use super::ParseResult;
 
+#[derive(Clone)]
 struct Choice {
     value: String,
     normalised_name: String,
 }
 
+#[derive(Clone)]
 pub struct Choices(Vec<Choice>);
 
 impl Choices {

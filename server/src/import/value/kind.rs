@@ -3,10 +3,12 @@ use serde_json::Value;
 use strum::VariantArray;
 
 use super::choice::Choices;
-use super::number::{NumberFormat, Precision};
+use super::number::{NumberFormat, Precision, has_three_decimals};
 use super::unit::Unit;
+use crate::import::sheet::Cell;
 
 /// How the cells of a column are parsed.
+#[derive(Clone)]
 pub enum Kind {
     Id,
     /// Text on one line.
@@ -61,6 +63,16 @@ impl Kind {
     pub fn or_zero(mut self) -> Self {
         if let Self::Number(format) = &mut self {
             format.allows_zero = true;
+        }
+        self
+    }
+
+    /// In a column that holds "1234.567", as a GIS export does, "850.125" is ambiguous.
+    pub fn fit_to_cells<'a>(mut self, mut cells: impl Iterator<Item = &'a Cell>) -> Self {
+        if let Self::Number(format) = &mut self
+            && !format.allows_three_decimals
+        {
+            format.allows_three_decimals = cells.any(has_three_decimals);
         }
         self
     }

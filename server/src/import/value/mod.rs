@@ -5,6 +5,8 @@ mod date;
 mod kind;
 mod link;
 mod number;
+#[cfg(test)]
+mod tests;
 mod text;
 mod unit;
 

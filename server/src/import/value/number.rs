@@ -22,12 +22,15 @@ pub enum Precision {
     Whole,
 }
 
+#[derive(Clone)]
 pub struct NumberFormat {
     min: f64,
     max: f64,
     unit: Unit,
     precision: Precision,
     pub allows_zero: bool,
+    /// If false, as is usual for areas and counts, "120.500" has only its grouped reading.
+    pub allows_three_decimals: bool,
 }
 
 impl NumberFormat {
@@ -38,6 +41,7 @@ impl NumberFormat {
             unit,
             precision,
             allows_zero: false,
+            allows_three_decimals: matches!(precision, Precision::Decimal),
         }
     }
 
@@ -88,6 +92,16 @@ pub fn parse_coordinate(
     })
 }
 
+/// True for "1234.567", but not for "234.567", which may be grouped.
+pub fn has_three_decimals(cell: &Cell) -> bool {
+    let Cell::Text(text) = cell else {
+        return false;
+    };
+    let (numeral, _) = split_numeral(text);
+    let parts = numeral.rsplit_once(DECIMAL_MARKS);
+    parts.is_some_and(|(_, fraction)| fraction.len() >= 3) && remove_grouping(numeral).is_none()
+}
+
 /// Writes 430.0 as 430, which an integer column accepts and PostgreSQL returns.
 fn convert_to_json(number: f64) -> Number {
     number
@@ -108,10 +122,9 @@ fn list_readings(text: &str, format: &NumberFormat) -> Vec<f64> {
         .iter()
         .filter_map(|&decimal_mark| read_numeral(numeral, decimal_mark, exponent))
         .dedup();
-    if format.precision == Precision::Decimal || exponent != 0 {
+    if format.allows_three_decimals || exponent != 0 {
         return readings.collect();
     }
-    // Areas and counts are not written with three decimals, so "120.500" is grouped.
     readings.reduce(f64::max).into_iter().collect()
 }
 

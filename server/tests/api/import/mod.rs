@@ -1,1 +1,9 @@
-
+mod command;
+mod csv_files;
+mod examples;
+mod faults;
+mod listings;
+mod pois;
+mod support;
+mod withdrawal;
+mod xlsx_files;
