@@ -5,6 +5,11 @@ export class FakeEventSocket {
   /** Every socket that the app has created, oldest first. */
   static instances: FakeEventSocket[] = [];
 
+  static installGlobally(): void {
+    FakeEventSocket.instances = [];
+    Object.assign(globalThis, { WebSocket: FakeEventSocket });
+  }
+
   readonly sentFrames: unknown[] = [];
   isClosed = false;
   onopen: (() => void) | null = null;

@@ -13,10 +13,7 @@ import testAccounts from '../../../dev/test-accounts.json';
 
 export const [OTHER_ACCOUNT, TEST_ACCOUNT] = testAccounts;
 
-beforeEach(() => {
-  FakeEventSocket.instances = [];
-  globalThis.WebSocket = FakeEventSocket;
-});
+beforeEach(() => FakeEventSocket.installGlobally());
 
 /** Creates `TEST_ACCOUNT` with the listings in `favourites`, and starts the app in its session. */
 export async function renderSignedInApp({

@@ -29,8 +29,7 @@ const feedbackSchema = z.object({
 
 type FeedbackValues = z.infer<typeof feedbackSchema>;
 
-/** `composed` does not mean sent: the mail composer cannot tell. */
-type FeedbackStatus = 'draft' | 'composed' | 'copied' | 'sent';
+type FeedbackStatus = 'draft' | 'copied' | 'sent';
 
 const recipientQuery = queryOptions({
   queryKey: ['feedback-recipient'],
@@ -48,13 +47,16 @@ export function useFeedbackForm(): FeedbackForm {
   const { clipboard, mail } = useServices();
   const queryClient = useQueryClient();
   const [status, setStatus] = useState<FeedbackStatus>('draft');
-  const sendsDirectly = status === 'copied' || status === 'sent';
+  const sendsDirectly = status !== 'draft';
   // Refreshes the operator's address while the user types.
   useQuery(recipientQuery);
 
   async function openComposer({ subject, text }: FeedbackValues): Promise<void> {
     const { email: recipient } = await queryClient.ensureQueryData(recipientQuery);
-    if (await mail.openComposer({ recipient, subject, body: text })) return setStatus('composed');
+    if (await mail.openComposer({ recipient, subject, body: text })) {
+      // The composer cannot tell whether the mail was sent, so the text stays, marked as saved.
+      return form.reset(form.getValues());
+    }
     await clipboard.copyText(`${subject}\n\n${text}`);
     setStatus('copied');
     showToast({
@@ -79,6 +81,6 @@ export function useFeedbackForm(): FeedbackForm {
     if (status === 'sent') goBack();
   }, [status]);
 
-  const hasUnsentText = form.formState.isDirty && (status === 'draft' || status === 'copied');
+  const hasUnsentText = form.formState.isDirty && status !== 'sent';
   return { form, submitForm, sendsDirectly, hasUnsentText };
 }
