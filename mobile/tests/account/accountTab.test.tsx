@@ -5,14 +5,9 @@ import { API_URL } from '@fakes/api/responses';
 import { usersByToken } from '@fakes/api/sessions';
 import { createFakeDevice } from '@fakes/device';
 
-import {
-  disconnectDevice,
-  fillField,
-  PARK,
-  pressControl,
-  readDeviceStorage,
-} from '../support/account';
+import { disconnectDevice, PARK, readDeviceStorage } from '../support/account';
 import { getRequests } from '../support/apiServer';
+import { fillField, pressControl } from '../support/controls';
 import { renderApp, restartApp } from '../support/renderApp';
 import { renderSignedInApp } from '../support/session';
 

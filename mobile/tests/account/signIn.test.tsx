@@ -5,14 +5,13 @@ import { insertUser } from '@fakes/api/accounts';
 
 import {
   disconnectDevice,
-  fillField,
   getServerFavouriteIds,
   PARK,
   PARK_PATH,
-  pressControl,
   pressHeart,
 } from '../support/account';
 import { getRequests } from '../support/apiServer';
+import { fillField, pressControl } from '../support/controls';
 import { renderApp, restartApp } from '../support/renderApp';
 import {
   expireSessions,

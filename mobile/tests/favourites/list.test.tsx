@@ -1,15 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  getServerFavouriteIds,
-  PARK,
-  PARK_PATH,
-  pressControl,
-  pressHeart,
-  PROPERTIES,
-} from '../support/account';
+import { getServerFavouriteIds, PARK, PARK_PATH, pressHeart, PROPERTIES } from '../support/account';
 import { getRequests } from '../support/apiServer';
+import { pressControl } from '../support/controls';
 import { renderSignedInApp } from '../support/session';
 
 const WITHDRAWN_PROPERTY = { ...PROPERTIES[6], status: 'withdrawn' };

@@ -11,11 +11,11 @@ import {
   getServerFavouriteIds,
   PARK,
   PARK_PATH,
-  pressControl,
   pressHeart,
   PROPERTIES,
 } from '../support/account';
 import { apiServer, getRequests } from '../support/apiServer';
+import { pressControl } from '../support/controls';
 import { restartApp } from '../support/renderApp';
 import {
   emitServerEvent,

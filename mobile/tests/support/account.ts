@@ -1,23 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { getFavourites } from '@fakes/api/favourites';
 import { LISTING_FIXTURES } from '@fakes/api/listingFixtures';
 
 import { apiServer } from './apiServer';
+import { pressControl } from './controls';
 
 export const [PARK] = LISTING_FIXTURES;
 export const PARK_PATH = `/listing/${PARK.id}`;
 export const PROPERTIES = LISTING_FIXTURES.filter(({ category }) => category === 'property');
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 export function pressHeart({ name }) {
   return pressControl(`Save ${name} as a favourite`);

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import { INSTALL_MARKER_KEY, SESSION_KEY } from '@/entities/session/model/storageKeys';
 import { insertUser } from '@fakes/api/accounts';
@@ -8,6 +7,7 @@ import { insertFavourite } from '@fakes/api/favourites';
 import { createSession, usersByToken } from '@fakes/api/sessions';
 import { createFakeDevice } from '@fakes/device';
 
+import { fillField, pressControl } from './controls';
 import { renderApp } from './renderApp';
 import testAccounts from '../../../dev/test-accounts.json';
 
@@ -31,9 +31,9 @@ export async function renderSignedInApp({
 
 /** Fills in and submits the sign-in screen. */
 export async function submitSignIn({ email, password } = TEST_ACCOUNT) {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressControl('Sign in');
 }
 
 /** Makes the server answer every token with 401, as after a password reset. */

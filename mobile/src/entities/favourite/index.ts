@@ -8,7 +8,12 @@ export {
   useIsFavourite,
 } from './api/useFavourites';
 export { useOfflineFavourites } from './api/useOfflineFavourites';
-export type { FavouriteEntry, PendingChange } from './model/favourite';
+export {
+  type FavouriteEntry,
+  MAX_COMPARED_COUNT,
+  MIN_COMPARED_COUNT,
+  type PendingChange,
+} from './model/favourite';
 export { setFavouritesOwner } from './model/owner';
 export {
   dequeueChanges,

@@ -1,6 +1,8 @@
 import type { Favourite, ListingSummary } from '@/shared/api';
 
 export const MAX_FAVOURITE_COUNT = 500;
+export const MIN_COMPARED_COUNT = 2;
+export const MAX_COMPARED_COUNT = 4;
 
 /** The part of a listing that a favourite's row shows. */
 export type FavouriteListing = Omit<ListingSummary, 'distanceKm'>;

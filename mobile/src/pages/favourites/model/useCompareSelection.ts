@@ -1,14 +1,11 @@
 import { useCallback, useState } from 'react';
 
-import type { FavouriteEntry } from '@/entities/favourite';
+import { type FavouriteEntry, MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/entities/favourite';
 import type { ListingPreview } from '@/entities/listing';
 import { CATEGORIES } from '@/shared/api';
 import { toggleItem } from '@/shared/lib';
 
 import { isWithdrawn } from './groups';
-
-export const MIN_COMPARED_COUNT = 2;
-export const MAX_COMPARED_COUNT = 4;
 
 export type SelectionState = 'selected' | 'selectable' | 'disabled';
 

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/entities/favourite';
 import { ListingImage, type ListingPreview } from '@/entities/listing';
 import { defineStyles, radius, sizes, spacing } from '@/shared/theme';
 import { ActionBar, Button, Icon } from '@/shared/ui';
-
-import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '../model/useCompareSelection';
 
 /** The thumbnail of a selected listing, or an empty slot. */
 export function CompareSlot({ listing }: { listing: ListingPreview | undefined }): ReactElement {
