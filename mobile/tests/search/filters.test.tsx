@@ -1,0 +1,205 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { updateSearch, useSearchStore } from '@/entities/search';
+import { CATEGORIES } from '@/shared/api';
+
+import { getRequests } from '../support/apiServer';
+import { layOutMap, renderApp } from '../support/renderApp';
+
+const RANGE_ERROR = /The maximum must be at least 10,000\sm²/;
+
+async function openFilters(search = {}) {
+  updateSearch({ categories: ['property'], ...search });
+  const device = await renderApp({ path: '/filters' });
+  await screen.findByText('Nearby');
+  return device;
+}
+
+function getApplyButton() {
+  return screen.getByLabelText(/^Show .*results?$/);
+}
+
+function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+function pressControl(label) {
+  fireEvent.press(screen.getByLabelText(label));
+}
+
+async function enterInvertedRange() {
+  typeText('Hall area min', '10,000');
+  typeText('Hall area max', '5,000');
+  await screen.findByText(RANGE_ERROR);
+}
+
+/** Returns the search that results. */
+async function applyFilters() {
+  fireEvent.press(getApplyButton());
+  await waitFor(() => expect(screen.queryByText('Nearby')).not.toBeOnTheScreen());
+  return useSearchStore.getState();
+}
+
+describe('a range', () => {
+  it('disables Apply when min exceeds max', async () => {
+    await openFilters();
+
+    await enterInvertedRange();
+
+    expect(getApplyButton()).toBeDisabled();
+  });
+
+  it('loses its error when min is lowered', async () => {
+    await openFilters();
+    await enterInvertedRange();
+
+    typeText('Hall area min', '1000');
+
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
+  });
+
+  it('explains a negative number', async () => {
+    await openFilters();
+
+    typeText('Ceiling height min', '-3');
+
+    expect(await screen.findByText('Please enter a number of 0 or more.')).toBeOnTheScreen();
+  });
+
+  it('names its category while it is invalid and another one is shown', async () => {
+    await openFilters();
+    await enterInvertedRange();
+
+    pressControl('Parks');
+
+    expect(await screen.findByText(/correct your input under “Properties”/)).toBeOnTheScreen();
+  });
+
+  it('replaces a typed number with the step that the slider is moved to', async () => {
+    await openFilters();
+    typeText('Hall area min', '1234');
+
+    fireEvent(screen.getByLabelText('Hall area'), 'valueChange', 7);
+
+    expect(screen.getByLabelText('Hall area min')).toHaveDisplayValue('10,000');
+  });
+});
+
+describe('Apply', () => {
+  it('counts the matches of the edited filters', async () => {
+    await openFilters({ q: 'Unna' });
+
+    pressControl('Heated');
+
+    await waitFor(() =>
+      expect(getRequests('/listings/within').at(-1).body).toEqual({
+        categories: ['property'],
+        q: 'Unna',
+        filters: { property: { heated: true } },
+      }),
+    );
+    expect(await screen.findByText('Show 1 result')).toBeOnTheScreen();
+  });
+
+  it('applies the value of each control', async () => {
+    await openFilters();
+    pressControl('Rent');
+    typeText('Ceiling height min', '10,5');
+    typeText('Monthly rent max', '6.50');
+    pressControl('Increase Loading docks');
+    pressControl('Industrial (GI)');
+
+    const { filters } = await applyFilters();
+
+    expect(filters.property).toEqual({
+      offer: 'rent',
+      ceilingHeightM: { min: 10.5 },
+      maxRentPerM2: 6.5,
+      minDocks: 1,
+      landUse: ['gi'],
+    });
+  });
+
+  it('shows the selected category alone', async () => {
+    await openFilters({ categories: CATEGORIES });
+    pressControl('Storage');
+    pressControl('Chilled');
+
+    expect((await applyFilters()).categories).toEqual(['warehouse']);
+  });
+
+  it('keeps all categories when only POI proximity is set', async () => {
+    await openFilters({ categories: CATEGORIES });
+    pressControl('Airport');
+
+    expect(await applyFilters()).toMatchObject({
+      categories: CATEGORIES,
+      filters: { maxPoiKm: { airport: 40 } },
+    });
+  });
+
+  it('keeps the filters of a category that is not shown', async () => {
+    await openFilters();
+    pressControl('Heated');
+    pressControl('Storage');
+
+    expect((await applyFilters()).filters).toEqual({ property: { heated: true } });
+  });
+
+  it('lists the nationwide results when opened from the Search tab', async () => {
+    await renderApp({ path: '/search' });
+    fireEvent.press(await screen.findByLabelText('Filters'));
+
+    fireEvent.press(await screen.findByText('Show 28 results'));
+    await layOutMap();
+
+    expect(await screen.findByRole('heading', { name: '28 results' })).toBeOnTheScreen();
+  });
+
+  it('is disabled offline, with the reason', async () => {
+    const device = await openFilters();
+    await screen.findByText('Show 7 results');
+
+    device.setIsOnline(false);
+
+    expect(await screen.findByText('Filters need a connection.')).toBeOnTheScreen();
+    expect(getApplyButton()).toBeDisabled();
+  });
+});
+
+describe('Reset', () => {
+  it('clears the values of every category', async () => {
+    await openFilters({ filters: { property: { heated: true }, park: { minPlotM2: 5000 } } });
+
+    fireEvent.press(screen.getByText('Reset'));
+    pressControl('Parks');
+
+    expect((await applyFilters()).filters).toEqual({});
+  });
+
+  it('clears invalid text', async () => {
+    await openFilters();
+    typeText('Hall area min', 'large');
+
+    fireEvent.press(screen.getByText('Reset'));
+
+    expect(screen.getByLabelText('Hall area min')).toHaveDisplayValue('');
+  });
+});
+
+describe('the screen', () => {
+  it('shows an availability date from an earlier day as selected', async () => {
+    await openFilters({ filters: { property: { availableBy: '2020-07-09' } } });
+
+    expect(screen.getByLabelText('Available by 9 Jul 2020')).toBeChecked();
+  });
+
+  it('asks before it discards changes', async () => {
+    await openFilters();
+    typeText('Hall area min', '5000');
+
+    pressControl('Close');
+
+    expect(await screen.findByText('Discard your input?')).toBeOnTheScreen();
+  });
+});
