@@ -105,7 +105,7 @@ describe('Apply', () => {
     await openFilters();
     pressControl('Rent');
     typeText('Ceiling height min', '10,5');
-    typeText('Monthly rent max', '6.50');
+    typeText('Monthly rent per m² max', '6.50');
     pressControl('Increase Loading docks');
     pressControl('Industrial (GI)');
 

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
+import { normalizeFilters } from '@/entities/filter';
 import type { Filters } from '@/shared/api';
 
 import { createDraft, draftSchema, type FilterDraft } from './draft';
@@ -30,6 +32,7 @@ export function useFilterForm(
     mode: 'onChange',
   });
   const filters = draftSchema.safeParse(useWatch({ control: form.control })).data;
+  const isEdited = hashKey([filters]) !== hashKey([normalizeFilters(initialFilters)]);
 
   // `onFinish` closes the screen, so it waits for the render that releases the discard guard.
   const [finalFilters, setFinalFilters] = useState<Filters>();
@@ -41,9 +44,9 @@ export function useFilterForm(
   return {
     form,
     filters,
-    hasChanges: form.formState.isDirty && !finalFilters,
+    hasChanges: isEdited && !finalFilters,
     canClear: !filters || Object.keys(filters).length > 0,
-    clearFilters: () => form.reset(createDraft({}), { keepDefaultValues: true }),
+    clearFilters: () => form.reset(createDraft({})),
     finishEditing: () => setFinalFilters(finalFilters ?? filters),
   };
 }

@@ -51,19 +51,13 @@ export function MultiSelectField({ definition }: { definition: MultiSelectFilter
   const { value, setValue } = useFilterField<OptionValue[]>(definition.path);
   const selectedValues = value ?? [];
   const count = selectedValues.length;
-
-  function toggleOption(option: OptionValue): void {
-    const nextValues = toggleItem(selectedValues, option);
-    setValue(nextValues.length > 0 ? nextValues : null);
-  }
-
   return (
     <ChipCard
       title={t(definition.labelKey)}
       note={count > 0 ? t('filters.selectedCount', { count }) : undefined}
       options={definition.options}
       selectedValues={selectedValues}
-      onToggle={toggleOption}
+      onToggle={(option) => setValue(toggleItem(selectedValues, option))}
     />
   );
 }

@@ -18,7 +18,7 @@ export function SwitchField({ definition }: { definition: SwitchFilter }): React
       icon={definition.icon}
       label={t(definition.labelKey)}
       isOn={value === true}
-      onChange={(isOn) => setValue(isOn ? true : null)}
+      onChange={setValue}
     />
   );
 }
