@@ -4,6 +4,7 @@ import { createAccountHandlers } from './accounts';
 import { createGeocodeHandlers } from './geocode';
 import { createListingHandlers } from './listings';
 import { createOrderHandlers } from './orders';
+import { createProviderProfileHandlers } from './providerProfile';
 
 /** Returns the routes of an in-memory API with fresh state. */
 export function createApiHandlers(): RequestHandler[] {
@@ -12,5 +13,6 @@ export function createApiHandlers(): RequestHandler[] {
     ...createGeocodeHandlers(),
     ...createAccountHandlers(),
     ...createOrderHandlers(),
+    ...createProviderProfileHandlers(),
   ];
 }
