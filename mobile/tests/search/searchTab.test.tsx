@@ -134,6 +134,17 @@ describe('the Search tab', () => {
     expect(await screen.findByText('7 results')).toBeOnTheScreen();
   });
 
+  it('searches around the best place when submitted text matches no entry', async () => {
+    await openSearchTab();
+    typeText('Leip');
+    await screen.findByText('Sachsen');
+    await waitFor(() => expect(screen.queryByText('Listings and companies')).not.toBeOnTheScreen());
+
+    fireEvent(screen.getByLabelText(FIELD_LABEL), 'submitEditing');
+
+    expect(useSearchStore.getState()).toMatchObject({ q: '', scope: { label: 'Leipzig' } });
+  });
+
   it('returns to all categories when the selected one is pressed', async () => {
     updateSearch({ categories: ['park'] });
     await openSearchTab();

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildPlaceArea, getPlaceKey, PlaceRow } from '@/entities/place';
+import { getPlaceKey, PlaceRow } from '@/entities/place';
 import { DEFAULT_RADIUS_KM } from '@/entities/search';
-import type { Area, Place } from '@/shared/api';
+import type { Place } from '@/shared/api';
 import { formatQuantity } from '@/shared/i18n';
 import type { Suggestions } from '@/shared/suggestions';
 import { Button, Section } from '@/shared/ui';
@@ -16,13 +16,13 @@ const COLLAPSED_PLACE_COUNT = 3;
 interface PlaceSuggestionsProps {
   q: string;
   suggestions: Suggestions<Place[]>;
-  onSelectArea: (area: Area) => void;
+  onSelectPlace: (place: Place) => void;
 }
 
 export function PlaceSuggestions({
   q,
   suggestions,
-  onSelectArea,
+  onSelectPlace,
 }: PlaceSuggestionsProps): ReactElement | null {
   const { t } = useTranslation();
   const [expandedQuery, setExpandedQuery] = useState<string>();
@@ -49,7 +49,7 @@ export function PlaceSuggestions({
             key={getPlaceKey(place)}
             place={place}
             query={q}
-            onPress={() => onSelectArea(buildPlaceArea(place, DEFAULT_RADIUS_KM))}
+            onPress={() => onSelectPlace(place)}
           />
         ))}
         {hiddenCount > 0 && (

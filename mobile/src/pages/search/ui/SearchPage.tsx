@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { CategorySegments } from '@/entities/listing';
-import { usePlaceSuggestions } from '@/entities/place';
-import { type Search, updateSearch } from '@/entities/search';
+import { buildPlaceArea, usePlaceSuggestions } from '@/entities/place';
+import { DEFAULT_RADIUS_KM, updateSearch } from '@/entities/search';
 import { getSingleCategory, runSearch, useSearchOutsideMap } from '@/features/run-search';
-import { CATEGORIES, type Category, useIsOnline } from '@/shared/api';
+import { CATEGORIES, type Category, type Place, useIsOnline } from '@/shared/api';
 import { spacing } from '@/shared/theme';
 import { Screen, ScreenScrollView, TabHeader } from '@/shared/ui';
 
@@ -43,13 +43,22 @@ export function SearchPage(): ReactElement {
     setText('');
   }
 
-  function submitSearch(changes: Pick<Search, 'q' | 'scope'>): void {
+  function searchPlace(place: Place): void {
     stopEditing();
-    runSearch({ ...search, ...changes });
+    runSearch({ ...search, q: '', scope: buildPlaceArea(place, DEFAULT_RADIUS_KM) });
+  }
+
+  function searchText(): void {
+    stopEditing();
+    runSearch({ ...search, q, scope: { type: 'nationwide' } });
   }
 
   function submitText(): void {
-    submitSearch({ q, scope: { type: 'nationwide' } });
+    // A postcode or a misspelt town matches no listing, so its list would be empty.
+    const hasNoListing = !listings.isLoading && listings.data?.totalCount === 0;
+    const bestPlace = places.isLoading ? undefined : places.data?.[0];
+    if (hasNoListing && bestPlace) searchPlace(bestPlace);
+    else searchText();
   }
 
   function toggleCategory(pressedCategory: Category): void {
@@ -80,8 +89,8 @@ export function SearchPage(): ReactElement {
             search={search}
             places={places}
             listings={listings}
-            onSelectArea={(scope) => submitSearch({ q: '', scope })}
-            onShowAll={submitText}
+            onSelectPlace={searchPlace}
+            onShowAll={searchText}
           />
         ) : (
           <SearchOverview search={search} />

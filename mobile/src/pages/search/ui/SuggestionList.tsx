@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeFilters } from '@/entities/filter';
 import { type Search, updateSearch } from '@/entities/search';
-import { type Area, CATEGORIES, type ListingPage, type Place } from '@/shared/api';
+import { CATEGORIES, type ListingPage, type Place } from '@/shared/api';
 import type { Suggestions } from '@/shared/suggestions';
 import { EmptyState, ErrorState, Text } from '@/shared/ui';
 
@@ -32,7 +32,7 @@ interface SuggestionListProps {
   search: Search;
   places: Suggestions<Place[]>;
   listings: Suggestions<ListingPage>;
-  onSelectArea: (area: Area) => void;
+  onSelectPlace: (place: Place) => void;
   onShowAll: () => void;
 }
 
@@ -41,7 +41,7 @@ export function SuggestionList({
   search: { categories, filters },
   places,
   listings,
-  onSelectArea,
+  onSelectPlace,
   onShowAll,
 }: SuggestionListProps): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +59,7 @@ export function SuggestionList({
   }
   return (
     <>
-      <PlaceSuggestions q={q} suggestions={places} onSelectArea={onSelectArea} />
+      <PlaceSuggestions q={q} suggestions={places} onSelectPlace={onSelectPlace} />
       <ListingSuggestions
         q={q}
         suggestions={listings}

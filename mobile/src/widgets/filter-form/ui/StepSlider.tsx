@@ -36,7 +36,7 @@ export function StepSlider({
   const rangeColor = limit === null ? colors.borderEmphasis : thumbColor;
 
   function selectStop(index: number): void {
-    // A typed value must survive the slider's report of the position that it was moved to.
+    // iOS reports each movement of the finger, also within one step.
     if (index === stopIndex) return;
     haptics.playSelection();
     onChange(stops[index] ?? null);
