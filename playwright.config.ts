@@ -9,9 +9,11 @@ import {
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
 
 const BUILD_TIMEOUT_MS = 20 * 60_000;
+/** The headless shell comes first, because it starts much faster. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const candidates = [process.env.CHROMIUM_PATH ?? 'chromium', 'chromium-browser', 'google-chrome'];
+  const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_NAMES;
   const executablePath = candidates
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
