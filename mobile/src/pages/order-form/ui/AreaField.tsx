@@ -13,6 +13,7 @@ import { SegmentedControl } from '@/shared/ui';
 import { useOrderForm } from '../model/useOrderForm';
 import { AreaPreview } from './AreaPreview';
 import { FieldGroup } from './FieldGroup';
+import { NationwidePreview } from './NationwidePreview';
 
 type AreaOption = Area['type'] | 'nationwide';
 type AreasByType = Partial<Record<Area['type'], Area>>;
@@ -46,7 +47,10 @@ export function AreaField(): ReactElement {
   }
 
   return (
-    <FieldGroup label={t('orders.area.title')} note={describeArea(area ?? undefined)}>
+    <FieldGroup
+      label={t('orders.area.title')}
+      note={area?.type === 'radius' ? describeArea(area) : undefined}
+    >
       <View style={styles.controls}>
         <SegmentedControl
           label={t('orders.area.title')}
@@ -57,7 +61,8 @@ export function AreaField(): ReactElement {
           value={area?.type ?? 'nationwide'}
           onChange={selectOption}
         />
-        {hasMap && <AreaPreview area={area} onEdit={openAreaEditor} />}
+        {!area && <NationwidePreview />}
+        {area && hasMap && <AreaPreview area={area} onEdit={() => openAreaEditor(area.type)} />}
         {area?.type === 'radius' && (
           <RadiusChips
             radiusKm={area.radiusKm}

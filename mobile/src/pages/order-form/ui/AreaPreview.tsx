@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Area, Bbox } from '@/shared/api';
-import { buildAreaShapes, GERMANY_OUTLINE, getAreaBbox } from '@/shared/geo';
+import { buildAreaShapes, getAreaBbox } from '@/shared/geo';
 import { spacing } from '@/shared/theme';
 import { AreaMap, Button, type IconName, RowGroup } from '@/shared/ui';
 
 const MAP_HEIGHT = 160;
-const GERMANY: Area = { type: 'polygon', polygon: GERMANY_OUTLINE };
 
 const EDIT_ICONS: Record<Area['type'], IconName> = {
   viewport: 'crop-free',
@@ -22,27 +21,24 @@ function doubleEastward([west, south, east, north]: Bbox): Bbox {
 }
 
 interface AreaPreviewProps {
-  area: Area | null;
-  onEdit: (areaType: Area['type']) => void;
+  area: Area;
+  onEdit: () => void;
 }
 
 export function AreaPreview({ area, onEdit }: AreaPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const shapes = useMemo(() => buildAreaShapes(area ?? GERMANY), [area]);
-  const target = area ? doubleEastward(getAreaBbox(area)) : getAreaBbox(GERMANY);
+  const shapes = useMemo(() => buildAreaShapes(area), [area]);
   return (
     <RowGroup>
-      <AreaMap target={target} height={MAP_HEIGHT} shapes={shapes}>
-        {area && (
-          <Button
-            variant="floating"
-            size="medium"
-            icon={EDIT_ICONS[area.type]}
-            label={t(`orders.area.change.${area.type}`)}
-            onPress={() => onEdit(area.type)}
-            style={styles.editButton}
-          />
-        )}
+      <AreaMap target={doubleEastward(getAreaBbox(area))} height={MAP_HEIGHT} shapes={shapes}>
+        <Button
+          variant="floating"
+          size="medium"
+          icon={EDIT_ICONS[area.type]}
+          label={t(`orders.area.change.${area.type}`)}
+          onPress={onEdit}
+          style={styles.editButton}
+        />
       </AreaMap>
     </RowGroup>
   );

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '@/shared/api';
-import { spacing } from '@/shared/theme';
+import { defineStyles, spacing } from '@/shared/theme';
 import { NavigationBar, OfflineBanner, Screen, ScreenScrollView } from '@/shared/ui';
 
 import { usePlaceName } from '../api/usePlaceName';
@@ -15,16 +14,18 @@ import { SaveBar } from './SaveBar';
 
 export function OrderFormPage(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isOnline = useIsOnline();
   const values = useOrderFormValues();
   const suggestedName = suggestName(values, usePlaceName(values.area));
   const title = t(values.editedOrderId ? 'orders.form.editTitle' : 'orders.form.newTitle');
   return (
     <Screen
+      background="surface"
       header={<NavigationBar title={title} dismissal="close" />}
       footer={<SaveBar suggestedName={suggestedName} />}
     >
-      <ScreenScrollView contentContainerStyle={styles.fields}>
+      <ScreenScrollView style={styles.body} contentContainerStyle={styles.fields}>
         {!isOnline && <OfflineBanner message={t('orders.form.offlineHint')} />}
         <NameField suggestedName={suggestedName} />
         <CategoryField />
@@ -37,4 +38,7 @@ export function OrderFormPage(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.sm, paddingTop: spacing.md } });
+const useStyles = defineStyles(({ colors }) => ({
+  body: { backgroundColor: colors.background },
+  fields: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.md },
+}));

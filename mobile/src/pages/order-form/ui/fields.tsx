@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { describeFilters } from '@/entities/filter';
 import { CategorySegments } from '@/entities/listing';
@@ -13,7 +14,8 @@ import {
 import { CATEGORIES } from '@/shared/api';
 import { joinParts } from '@/shared/lib';
 import { MAX_QUERY_LENGTH } from '@/shared/suggestions';
-import { CountBadge, FieldError, ListRow, RowGroup, SwitchRow, TextField } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import { CountBadge, FieldError, Icon, ListRow, RowGroup, SwitchRow, TextField } from '@/shared/ui';
 
 import { MAX_NAME_LENGTH } from '../model/formValues';
 import { useOrderForm, useOrderFormValues } from '../model/useOrderForm';
@@ -86,7 +88,11 @@ export function FiltersField(): ReactElement {
   return (
     <RowGroup>
       <ListRow
-        icon="tune-variant"
+        leading={
+          <View style={styles.filterIcon}>
+            <Icon name="tune-variant" color="textSecondary" />
+          </View>
+        }
         title={t('orders.form.filters')}
         subtitle={joinParts(activeFilters.map(({ label }) => label)) || t('orders.form.noFilters')}
         trailing={<CountBadge count={activeFilters.length} />}
@@ -123,3 +129,5 @@ export function RadarField(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ filterIcon: { marginLeft: spacing.xxs } });

@@ -3,8 +3,7 @@ export const orders = {
   create: 'Suchauftrag anlegen',
   guest: {
     title: 'Kein Angebot verpassen',
-    message:
-      'Melden Sie sich an und speichern Sie eine Suche. Das Radar meldet Ihnen neue Treffer.',
+    message: 'Mit einem Konto speichern Sie Suchen, und das Radar meldet neue Treffer.',
     signIn: 'Anmelden',
     register: 'Kostenlos registrieren',
   },
@@ -28,7 +27,7 @@ export const orders = {
     ordersUsage: 'Insgesamt {{count}} von {{max}}',
     ordersHint: 'Hier stehen Ihre Suchaufträge ohne Radar.',
     newCount: '{{count, number}} neu',
-    offlineHint: 'Öffnen und Ändern brauchen eine Verbindung.',
+    offlineHint: 'Öffnen braucht eine Verbindung.',
     refreshFailed: 'Aktualisieren fehlgeschlagen',
     openFailed: 'Suchauftrag nicht geöffnet',
   },
@@ -49,8 +48,7 @@ export const orders = {
   limit: {
     orderMessage: 'Löschen Sie einen Suchauftrag, um einen neuen zu speichern.',
     manage: 'Suchaufträge verwalten',
-    radarMessage:
-      'Ohne Radar zählt der Suchauftrag neue Treffer weiter, sendet aber keine Push-Mitteilung.',
+    radarMessage: 'Ohne Radar zählt der Suchauftrag neue Treffer weiter, meldet sie aber nicht.',
     saveWithoutRadar: 'Ohne Radar speichern',
   },
   push: {
@@ -75,7 +73,7 @@ export const orders = {
     filters: 'Filter',
     noFilters: 'Keine Filter gesetzt',
     radar: 'Radar mit Push-Mitteilung',
-    radarHint: 'Meldet neue Treffer, höchstens einmal am Tag',
+    radarHint: 'Höchstens einmal am Tag',
     matchCount_zero: 'Aktuell kein Treffer',
     matchCount_one: 'Aktuell {{count, number}} Treffer',
     matchCount_other: 'Aktuell {{count, number}} Treffer',
@@ -105,6 +103,7 @@ export const orders = {
       viewport: 'Schieben Sie Ihr Gebiet in den Rahmen.',
       polygon: 'Schieben Sie die Karte erst zu Ihrem Gebiet.',
     },
+    nationwideHint: 'Dieser Auftrag sucht in allen 16\u00A0Bundesländern.',
     applyViewport: 'Ausschnitt übernehmen',
     drawHint: 'Loslassen übernimmt das Gebiet.',
     startDrawing: 'Gebiet zeichnen',
