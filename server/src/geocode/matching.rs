@@ -6,7 +6,7 @@ use itertools::Itertools;
 
 use super::Place;
 use super::index::{Field, PlaceIndex, TermMatch};
-use super::spelling::is_connective;
+use super::spelling::is_optional_word;
 use crate::search::folding::fold_text;
 
 const MAX_PLACE_COUNT: usize = 8;
@@ -83,7 +83,7 @@ fn rate_places_by_word(index: &PlaceIndex, words: &[&str], tolerance: Tolerance)
     };
     words
         .iter()
-        .filter(|word| !is_connective(word))
+        .filter(|word| !is_optional_word(word))
         .map(|word| rate_places(index, word, tolerance))
         .reduce(|left, right| std::iter::zip(left, right).map(combine_qualities).collect())
         .unwrap_or_else(|| vec![Quality::NoMatch; index.places.len()])

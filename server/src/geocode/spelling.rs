@@ -30,6 +30,18 @@ const CONNECTIVES: [&str; 11] = [
     "am", "an", "auf", "bei", "dem", "den", "der", "im", "in", "ob", "vor",
 ];
 
+/// People add these to a name, and the tables mostly lack them.
+const TITLES: [&str; 8] = [
+    "deutschland",
+    "germany",
+    "gemeinde",
+    "hansestadt",
+    "kreis",
+    "landkreis",
+    "lutherstadt",
+    "stadt",
+];
+
 /// Returns each folded spelling of `name`, with its words abbreviated and with them spelled out.
 pub fn list_name_spellings(name: &str) -> Vec<String> {
     list_spellings(name)
@@ -49,9 +61,10 @@ fn get_word_forms(word: &str) -> (&str, &str) {
     forms.unwrap_or([word, word]).into()
 }
 
-/// Also true for the start of a connective, as in "a. d." or while typing.
-pub fn is_connective(word: &str) -> bool {
-    CONNECTIVES
-        .iter()
-        .any(|connective| connective.starts_with(word))
+/// A place need not have a title, a connective, or the start of a connective, as in "a. d.".
+pub fn is_optional_word(word: &str) -> bool {
+    TITLES.contains(&word)
+        || CONNECTIVES
+            .iter()
+            .any(|connective| connective.starts_with(word))
 }

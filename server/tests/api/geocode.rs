@@ -1,10 +1,10 @@
-use axum::http::StatusCode;
 use itertools::Itertools;
 use lagepunkt_server::geocode::{Geocoder, Place};
-use serde_json::{Value, json};
+use serde_json::json;
 use sqlx::PgPool;
 
 use crate::support::app::TestApp;
+use crate::support::errors::assert_invalid_field;
 
 fn find_places(text: &str) -> Vec<Place> {
     Geocoder::load().unwrap().find_places(text)
@@ -43,8 +43,7 @@ async fn rejects_a_missing_or_overlong_query(pool: PgPool) {
     ] {
         let response = app.server.get(&path).await;
 
-        response.assert_status(StatusCode::UNPROCESSABLE_ENTITY);
-        assert_eq!(response.json::<Value>()["fields"]["q"], "invalid_input");
+        assert_invalid_field(&response, "q");
     }
 }
 
@@ -112,6 +111,11 @@ fn accepts_connectives_spelled_out_abbreviated_or_omitted() {
         "Frankfurt am Main, Hessen",
     );
     assert_first_place(&["Frankfurt an der Oder"], "Frankfurt (Oder), Brandenburg");
+}
+
+#[test]
+fn ignores_a_title_and_the_country() {
+    assert_first_place(&["Stadt Kassel", "Kassel, Deutschland"], "Kassel, Hessen");
 }
 
 #[test]
