@@ -8,6 +8,6 @@ export function goBack(): void {
 
 /** Closes every screen above the tabs, and selects the tab at `href`. */
 export function openTab(href: Href): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(href);
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
 }
