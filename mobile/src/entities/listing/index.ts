@@ -1,5 +1,5 @@
 export { buildListingQuery } from './api/listingQuery';
-export { buildShareUrl, formatPostalAddress } from './model/addresses';
+export { buildShareUrl, formatPostalAddress, listAddressLines } from './model/addresses';
 export { getKeyFigure } from './model/cardFacts';
 export { type FactKey, formatFlag } from './model/factDefinitions';
 export * from './model/factLists';

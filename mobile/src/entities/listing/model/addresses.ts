@@ -1,8 +1,12 @@
 import { type ListingDetail, resolveServerUrl } from '@/shared/api';
 
-export function formatPostalAddress({ street, postcode, city }: ListingDetail): string {
+export function listAddressLines({ street, postcode, city }: ListingDetail): string[] {
   const town = postcode ? `${postcode} ${city}` : city;
-  return street ? `${street}, ${town}` : town;
+  return street ? [street, town] : [town];
+}
+
+export function formatPostalAddress(listing: ListingDetail): string {
+  return listAddressLines(listing).join(', ');
 }
 
 /** Returns the address of the public exposé, which needs no app. */

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { buildShareUrl, formatPostalAddress } from '@/entities/listing';
+import { buildShareUrl, listAddressLines } from '@/entities/listing';
 import { resolveServerUrl } from '@/shared/api';
 import { formatDate, getLanguage } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib';
@@ -49,7 +49,7 @@ function renderPictures(columns: Column[]): Markup | null {
 function renderName({ listing }: Column): Markup {
   return html`<th scope="col">
     <p class="name">${listing.name}</p>
-    <p class="muted">${formatPostalAddress(listing)}</p>
+    ${listAddressLines(listing).map((line) => html`<p class="address muted">${line}</p>`)}
     <p class="status">
       ${listing.status === 'active' ? null : t(`listing.status.${listing.status}`)}
     </p>
@@ -101,7 +101,7 @@ function renderTable({ columns, groups }: Comparison): Markup {
         ${columns.map(renderName)}
       </tr>
       <tr>
-        <td></td>
+        <td class="muted">★ ${t('compare.document.legend')}</td>
         ${columns.map(renderBestCount)}
       </tr>
     </thead>
@@ -133,6 +133,7 @@ export function buildDocument(
   const subheading = joinParts([
     t(`listing.categoryCount.${comparison.category}`, { count: comparison.columns.length }),
     t('compare.document.createdAt', { date }),
+    t('detail.disclaimer'),
   ]);
   const page = html`<!doctype html>
     <html lang="${getLanguage()}">
@@ -152,10 +153,6 @@ export function buildDocument(
           <div class="brand">${LOGO} Lagepunkt</div>
         </header>
         ${hasPictures ? renderPictures(comparison.columns) : null} ${renderTable(comparison)}
-        <footer>
-          <span class="badge best">★ ${t('compare.document.legend')}</span>
-          <span class="muted">${t('detail.disclaimer')}</span>
-        </footer>
       </body>
     </html>`;
   return { title: `Lagepunkt ${heading} ${date}`, html: page.source };

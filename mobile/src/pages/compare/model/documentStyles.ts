@@ -22,7 +22,7 @@ h1 { font-size: 19pt; line-height: 1.2; letter-spacing: -0.3pt; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 col { width: 118pt; }
 tbody, tr { break-inside: avoid; }
-th, td { padding: 2.5pt 5pt; text-align: left; vertical-align: top; overflow-wrap: break-word; }
+th, td { padding: 2.2pt 5pt; text-align: left; vertical-align: top; overflow-wrap: break-word; }
 th:first-child { padding-left: 0; }
 .pictures td { padding: 0 0 3pt 5pt; }
 .picture { height: 62pt; overflow: hidden; border-radius: 6pt; }
@@ -30,13 +30,13 @@ th:first-child { padding-left: 0; }
 .name { font-size: 9.5pt; line-height: 1.25; }
 thead tr:last-child td { padding-bottom: 6pt; border-bottom: 1pt solid ${colors.textPrimary}; }
 .badge { display: inline-block; padding: 1pt 6pt; border-radius: 8pt; background: ${colors.surfaceVariant}; font-size: 7.5pt; }
+.address { font-size: 7.5pt; }
 .status { color: ${colors.warning}; }
 
 .group th { padding-top: 9pt; font-size: 9.5pt; }
 .row > * { border-top: 0.5pt solid ${colors.border}; }
 .best { background: ${colors.successContainer}; color: ${colors.success}; font-weight: 700; }
-td.best::before { content: '★'; float: right; }
+td.best::after { content: ' ★'; line-height: 1; }
 .sources > * { padding-top: 7pt; border-top: 1pt solid ${colors.textPrimary}; font-size: 7.5pt; }
-footer { display: flex; align-items: center; justify-content: space-between; margin-top: 8pt; font-size: 7.5pt; }
 `,
 };

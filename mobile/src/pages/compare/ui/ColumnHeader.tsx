@@ -7,6 +7,7 @@ import { radius, spacing } from '@/shared/theme';
 import { Badge, COMPACT_FONT_SCALE, Text, Touchable } from '@/shared/ui';
 
 import type { Column } from '../model/comparison';
+import { hyphenateCompounds } from '../model/lineBreaks';
 
 export const HEADER_IMAGE_HEIGHT = 72;
 
@@ -19,7 +20,7 @@ export function ColumnHeader({ column }: { column: Column }): ReactElement {
       <ListingImage source={thumbnail} category={category} style={styles.image} />
       <View style={styles.names}>
         <Text variant="label" numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {name}
+          {hyphenateCompounds(name)}
         </Text>
         <Text
           variant="caption"

@@ -7,15 +7,11 @@ import { type ColorName, defineStyles, radius, spacing } from '@/shared/theme';
 import { Icon, Text } from '@/shared/ui';
 
 import type { Cell } from '../model/cells';
+import { allowBreakBeforeUnit } from '../model/lineBreaks';
 
 function getTextColor({ isBest, isKnown, flag }: Cell): ColorName {
   if (isBest) return 'success';
   return isKnown && flag !== false ? 'textPrimary' : 'textTertiary';
-}
-
-/** In a narrow cell, a line break before the unit is better than one inside it. */
-function allowLineBreaks(text: string): string {
-  return text.replace(/\s/g, ' ');
 }
 
 interface ComparisonCellProps {
@@ -42,7 +38,7 @@ export function ComparisonCell({ cell, label }: ComparisonCellProps): ReactEleme
         color={getTextColor(cell)}
         style={[styles.text, flag !== undefined && styles.flagText]}
       >
-        {allowLineBreaks(text)}
+        {allowBreakBeforeUnit(text)}
       </Text>
       {isBest && <Icon name="star" size={12} color="success" />}
     </View>
@@ -57,7 +53,7 @@ const useStyles = defineStyles(({ colors }) => ({
     minHeight: 33,
     paddingVertical: 6,
     paddingLeft: spacing.xs,
-    paddingRight: 5,
+    paddingRight: 6,
     borderRadius: radius.small,
     backgroundColor: colors.surfaceVariant,
   },

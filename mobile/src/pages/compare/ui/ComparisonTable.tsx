@@ -1,15 +1,29 @@
 import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { defineStyles, sizes, spacing } from '@/shared/theme';
-import { Icon, Text } from '@/shared/ui';
+import { COMPACT_FONT_SCALE, Icon, Text } from '@/shared/ui';
 
 import { ColumnHeader } from './ColumnHeader';
 import { ComparisonCell } from './ComparisonCell';
 import { PinnedLabel } from './PinnedLabel';
 import { COLUMN_GAP, getColumnWidth } from '../model/columnWidth';
 import type { Comparison, Row } from '../model/comparison';
+
+function SwipeHint(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.hint}>
+      <Text variant="caption" color="textTertiary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {t('compare.swipeHint')}
+      </Text>
+      <Icon name="gesture-swipe-horizontal" size={sizes.iconSmall} color="textTertiary" />
+    </View>
+  );
+}
 
 /** The header stays above the rows, and both scroll sideways together. */
 export function ComparisonTable({ comparison }: { comparison: Comparison }): ReactElement {
@@ -58,12 +72,13 @@ export function ComparisonTable({ comparison }: { comparison: Comparison }): Rea
           ))}
         </View>
         <ScrollView tabIndex={0} contentContainerStyle={styles.rows}>
-          {groups.map(({ title, rows }) => (
+          {groups.map(({ title, rows }, groupIndex) => (
             <Fragment key={title}>
               <PinnedLabel scrollX={scrollX}>
-                <Text role="heading" variant="bodyStrong" style={[styles.label, styles.groupTitle]}>
+                <Text role="heading" variant="bodyStrong" style={styles.groupTitle}>
                   {title}
                 </Text>
+                {groupIndex === 0 && Math.floor(tableWidth) > screenWidth && <SwipeHint />}
               </PinnedLabel>
               {rows.map(renderRow)}
             </Fragment>
@@ -85,5 +100,6 @@ const useStyles = defineStyles(({ colors }) => ({
   rows: { gap: 10, paddingHorizontal: spacing.screenPadding, paddingBottom: spacing.md },
   row: { gap: spacing.xxs },
   label: { flexShrink: 1 },
-  groupTitle: { marginTop: spacing.sm },
+  groupTitle: { flex: 1, marginTop: spacing.sm },
+  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, marginTop: spacing.sm },
 }));

@@ -40,7 +40,7 @@ export function listContactLabels(contacts: Contact[]): string[] {
 
 export function buildPhoneUrl(phone: string): string {
   // "+49 (0) 231" is a common spelling, but the 0 must not be dialled after a country code.
-  const withoutTrunkPrefix = phone.replace(/^((?:\+|00)\d+)\s*\(0\)/, '$1');
+  const withoutTrunkPrefix = phone.replace(/^((?:\+|00)\d+)[\s-]*\(0\)/, '$1');
   return `tel:${withoutTrunkPrefix.replace(/[^\d+]/g, '')}`;
 }
 

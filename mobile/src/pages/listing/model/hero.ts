@@ -71,12 +71,22 @@ function convertToHeadline(fact: Fact, values: FactValues): Figure {
   }
 }
 
-/** Three statistics share one line, which is too narrow for the longest labels. */
-function getStatisticLabel({ key, label }: Fact, { motorwayName: name }: FactValues): string {
-  if (key === 'motorwayKm' && name) return t('detail.hero.toMotorway', { name });
-  if (key === 'tradeTaxRate') return t('detail.hero.tradeTaxRate');
-  if (key === 'palletPricePerMonth') return t('detail.hero.palletPrice');
-  return label;
+/** A statistic's label reads on from its value, and has only a third of the card's width. */
+function getStatisticLabel({ key, label }: Fact, values: FactValues): string {
+  switch (key) {
+    case 'motorwayKm':
+      return values.motorwayName
+        ? t('detail.hero.toMotorway', { name: values.motorwayName })
+        : label;
+    case 'docks':
+    case 'sites':
+      return values[key] === 1 ? t(`detail.hero.singular.${key}`) : label;
+    case 'tradeTaxRate':
+    case 'palletPricePerMonth':
+      return t(`detail.hero.${key}`);
+    default:
+      return label;
+  }
 }
 
 function measureCapacity(category: Category, values: FactValues): Capacity | null {

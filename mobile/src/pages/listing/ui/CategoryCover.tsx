@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { CATEGORY_ICONS } from '@/entities/listing';
 import type { Category } from '@/shared/api';
-import { radius, shadows, useTheme } from '@/shared/theme';
+import { radius, useTheme } from '@/shared/theme';
 import { Icon } from '@/shared/ui';
 
 const FAR_SKYLINE =
@@ -22,7 +22,7 @@ interface CategoryCoverProps {
 /** The cover of a listing without pictures. */
 export function CategoryCover({ category, height }: CategoryCoverProps): ReactElement {
   const { colors, categoryColors } = useTheme();
-  const { container, fill, text } = categoryColors[category];
+  const { container, fill, onFill } = categoryColors[category];
   return (
     <View aria-hidden style={[styles.cover, { height, backgroundColor: container }]}>
       <Svg
@@ -35,8 +35,8 @@ export function CategoryCover({ category, height }: CategoryCoverProps): ReactEl
         <Path d={FAR_SKYLINE} fill={fill} opacity={0.12} />
         <Path d={NEAR_SKYLINE + DOORS} fillRule="evenodd" fill={fill} opacity={0.26} />
       </Svg>
-      <View style={[styles.disc, { backgroundColor: colors.surface }]}>
-        <Icon name={CATEGORY_ICONS[category]} size={32} tint={text} />
+      <View style={[styles.disc, { borderColor: colors.markerBorder, backgroundColor: fill }]}>
+        <Icon name={CATEGORY_ICONS[category]} size={30} tint={onFill} />
       </View>
     </View>
   );
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: 66,
     borderRadius: radius.pill,
-    boxShadow: shadows.floating,
+    borderWidth: 3,
   },
 });

@@ -88,7 +88,7 @@ const useStyles = defineStyles(({ colors }) => ({
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.screenPadding,
     pointerEvents: 'box-none',
   },
   background: {

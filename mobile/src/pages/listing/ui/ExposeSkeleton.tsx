@@ -43,7 +43,7 @@ export function ExposeSkeleton(): ReactElement {
 
 const useStyles = defineStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  backButton: { position: 'absolute', left: spacing.sm },
+  backButton: { position: 'absolute', left: spacing.screenPadding },
   content: { gap: spacing.sm, padding: spacing.screenPadding },
   tiles: {
     flexDirection: 'row',

@@ -30,7 +30,11 @@ export function ExposeTitle({ listing, values }: ListingProps): ReactElement {
         {listing.name}
       </Text>
       <Text variant="bodySmall" color="textTertiary" selectable>
-        {joinParts([formatPostalAddress(listing), distance && t('detail.distance', { distance })])}
+        {joinParts([
+          formatPostalAddress(listing),
+          !listing.street && listing.state,
+          distance && t('detail.distance', { distance }),
+        ])}
       </Text>
     </View>
   );

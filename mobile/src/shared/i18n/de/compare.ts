@@ -7,6 +7,7 @@ export const compare = {
   bestCount_zero: 'Kein Bestwert',
   bestCount_one: '{{count}} Bestwert',
   bestCount_other: '{{count}} Bestwerte',
+  swipeHint: 'Seitlich wischen',
   unknown: 'keine Angabe',
   distances: 'Entfernungen (Luftlinie)',
   invalid: {

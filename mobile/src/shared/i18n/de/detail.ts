@@ -9,7 +9,8 @@ export const detail = {
   updatedAt: 'Aktualisiert am {{date}}',
   disclaimer: 'Angaben ohne Gewähr',
   showMore: 'Mehr anzeigen',
-  showLess: 'Weniger',
+  showLess: 'Weniger anzeigen',
+  showFewer: 'Weniger',
   showAll: 'Alle {{total}}',
   offlineHint: 'Route und Anrufe funktionieren weiterhin.',
   unknown: {
@@ -32,7 +33,8 @@ export const detail = {
   hero: {
     serviceRange: 'Leistungsspektrum',
     tradeTaxRate: 'Hebesatz',
-    palletPrice: 'Palette/Monat',
+    singular: { docks: 'Ladetor', sites: 'Standort' },
+    palletPricePerMonth: 'Palette/Monat',
     toMotorway: 'zur {{name}}',
     pallets_one: '{{count, number}} Palette',
     pallets_other: '{{count, number}} Paletten',

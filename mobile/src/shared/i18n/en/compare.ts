@@ -9,6 +9,7 @@ export const compare: typeof german = {
   bestCount_zero: 'Best in none',
   bestCount_one: 'Best in {{count}}',
   bestCount_other: 'Best in {{count}}',
+  swipeHint: 'Swipe sideways',
   unknown: 'not stated',
   distances: 'Straight-line distances',
   invalid: {

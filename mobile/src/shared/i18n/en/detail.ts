@@ -12,6 +12,7 @@ export const detail: typeof german = {
   disclaimer: 'No guarantee of accuracy',
   showMore: 'Show more',
   showLess: 'Show less',
+  showFewer: 'Fewer',
   showAll: 'All {{total}}',
   offlineHint: 'Navigation and calls still work.',
   unknown: {
@@ -34,7 +35,8 @@ export const detail: typeof german = {
   hero: {
     serviceRange: 'Range of services',
     tradeTaxRate: 'Trade tax',
-    palletPrice: 'Pallet/month',
+    singular: { docks: 'Loading dock', sites: 'Site' },
+    palletPricePerMonth: 'Pallet/month',
     toMotorway: 'to {{name}}',
     pallets_one: '{{count, number}} pallet',
     pallets_other: '{{count, number}} pallets',

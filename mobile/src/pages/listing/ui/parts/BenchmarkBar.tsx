@@ -30,10 +30,9 @@ function ScaleLabel(props: ScaleLabelProps): ReactElement {
 function MedianLabels({ medians }: { medians: Median[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const sortedMedians = [...medians].sort((first, second) => first.rate - second.rate);
   return (
     <View style={styles.spacedRow}>
-      {sortedMedians.map(({ scope, rate, position }, index) => (
+      {medians.map(({ scope, rate, position }, index) => (
         <View
           key={scope}
           style={[styles.medianLabel, { width: `${index === 0 ? position : 100 - position}%` }]}

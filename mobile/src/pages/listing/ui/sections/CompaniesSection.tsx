@@ -33,7 +33,7 @@ export function CompaniesSection({
         companies.length > COLLAPSED_COMPANY_COUNT && (
           <TextLink
             label={
-              isExpanded ? t('detail.showLess') : t('detail.showAll', { total: companies.length })
+              isExpanded ? t('detail.showFewer') : t('detail.showAll', { total: companies.length })
             }
             onPress={() => setIsExpanded(!isExpanded)}
           />
