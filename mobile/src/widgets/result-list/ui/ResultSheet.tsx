@@ -48,7 +48,6 @@ export function ResultSheet({
       topInset={topInset}
       animatedPosition={animatedPosition}
       animationConfigs={sheetSpring}
-      animateOnMount={false}
       enableDynamicSizing={false}
       enableOverDrag={false}
       enableContentPanningGesture={MapView !== null}
