@@ -1,11 +1,25 @@
-import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { MapViewProps } from '@/shared/services';
 
 export const PAGE_SIZE = { width: 390, height: 760 };
 
-/** A map whose camera arrives at once. A test pans it by firing `boundsChange`. */
+/** A test pans by firing `boundsChange`, which Testing Library delivers to this component's prop. */
+function MapSurface({
+  children,
+}: PropsWithChildren<Pick<MapViewProps, 'onBoundsChange'>>): ReactElement {
+  return <View testID="map-view">{children}</View>;
+}
+
+/** A map whose camera arrives at once. */
 export function FakeMapView({
   ref,
   initialBounds,
@@ -24,7 +38,7 @@ export function FakeMapView({
     reportBounds();
   }, [bounds]);
   return (
-    <View testID="map-view">
+    <MapSurface onBoundsChange={setBounds}>
       {shapes.map(({ outline }) => (
         <View key={outline.join()} testID="map-shape" />
       ))}
@@ -37,6 +51,6 @@ export function FakeMapView({
           onPress={() => onMarkerPress?.(key)}
         />
       ))}
-    </View>
+    </MapSurface>
   );
 }
