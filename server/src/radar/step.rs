@@ -1,6 +1,5 @@
 use std::sync::Arc;
 
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::claims::claim_due_pushes;
@@ -17,7 +16,7 @@ const ORDER_BATCH_SIZE: i64 = 50;
 #[derive(Debug, PartialEq, Eq)]
 pub enum RadarProgress {
     Complete,
-    /// The index was stale, or another transaction held an outdated order.
+    /// The index was stale, or another transaction held an order that is outdated or due.
     Incomplete,
 }
 
@@ -28,13 +27,11 @@ pub async fn run_radar_step(state: &AppState) -> ApiResult<RadarProgress> {
         return Ok(RadarProgress::Incomplete);
     }
     rerun_radar_orders(state, &index).await?;
-    // Read before the claims, so that `Complete` covers the pushes of orders that others reran.
-    let progress = get_progress(&state.pool, revision).await?;
     if let Some(push_sender) = &state.push_sender {
         claim_due_pushes(state, revision).await?;
         deliver_due_pushes(state, push_sender).await?;
     }
-    Ok(progress)
+    Ok(get_progress(state, revision).await?)
 }
 
 /// `SKIP LOCKED` divides the orders among the processes that run at the same time.
@@ -62,14 +59,18 @@ async fn rerun_radar_orders(state: &AppState, index: &Arc<SearchIndex>) -> ApiRe
     }
 }
 
-async fn get_progress(pool: &PgPool, revision: i64) -> sqlx::Result<RadarProgress> {
-    let outdated_order = sqlx::query!(
-        "SELECT id FROM search_orders WHERE radar AND last_run_revision < $1 LIMIT 1",
-        revision
+async fn get_progress(state: &AppState, revision: i64) -> sqlx::Result<RadarProgress> {
+    let skipped_order = sqlx::query!(
+        "SELECT id FROM search_orders
+         WHERE radar AND (last_run_revision < $1 OR ($2 AND push_due_at <= $3))
+         LIMIT 1",
+        revision,
+        state.push_sender.is_some(),
+        state.clock.now()
     )
-    .fetch_optional(pool)
+    .fetch_optional(&state.pool)
     .await?;
-    Ok(match outdated_order {
+    Ok(match skipped_order {
         Some(_) => RadarProgress::Incomplete,
         None => RadarProgress::Complete,
     })
