@@ -6,13 +6,13 @@ use anyhow::anyhow;
 use lagepunkt_server::clock::Clock;
 use lagepunkt_server::config::{Config, Environment};
 use lagepunkt_server::database::open_database;
-use lagepunkt_server::state::{Services, build_state};
+use lagepunkt_server::push::PushSender;
+use lagepunkt_server::state::{AppState, Services, build_state};
 use sqlx::migrate::MigrateDatabase;
 use sqlx::{PgPool, Postgres};
 
 use crate::files::resolve_repository_path;
-use crate::recorders::{RecordingMailer, RecordingPushSender};
-use crate::routes::DevState;
+use crate::recorders::RecordingMailer;
 
 /// Returns the development defaults, overridden by `variables`.
 pub fn build_environment(variables: impl IntoIterator<Item = (String, String)>) -> Environment {
@@ -58,18 +58,16 @@ fn explain_database_error(error: &sqlx::Error) -> anyhow::Error {
     )
 }
 
-/// Builds the server's state with the recorders handed in.
-pub async fn build_dev_state(environment: &Environment, pool: PgPool) -> anyhow::Result<DevState> {
-    let mailer = Arc::new(RecordingMailer::default());
-    let push_sender = Arc::new(RecordingPushSender::default());
+pub async fn build_app_state(
+    environment: &Environment,
+    pool: PgPool,
+    mailer: Arc<RecordingMailer>,
+    push_sender: Arc<dyn PushSender>,
+) -> anyhow::Result<AppState> {
     let services = Services {
         clock: Clock::system(),
-        mailer: mailer.clone(),
-        push_sender: Some(push_sender.clone()),
-    };
-    Ok(DevState {
-        app: build_state(Config::from_environment(environment)?, pool, services).await?,
         mailer,
-        push_sender,
-    })
+        push_sender: Some(push_sender),
+    };
+    build_state(Config::from_environment(environment)?, pool, services).await
 }

@@ -54,15 +54,26 @@ pub async fn import_samples_if_empty(pool: &PgPool) -> anyhow::Result<()> {
     Ok(())
 }
 
+pub async fn import_generated_listings(pool: &PgPool, listings: &[Listing]) -> anyhow::Result<()> {
+    import_temporary_file(pool, |path| write_listings(path, listings)).await
+}
+
 pub async fn import_listing_row(pool: &PgPool, row: ImportRow) -> anyhow::Result<()> {
-    let directory = tempfile::tempdir()?;
-    let path = directory.path().join(LISTINGS_FILE_NAME);
-    write_rows(&path, &row.keys().cloned().collect_vec(), [row])?;
-    import_listings(pool, &path, &ImportOptions::new(Utc::now())).await?;
+    let columns = row.keys().cloned().collect_vec();
+    import_temporary_file(pool, |path| write_rows(path, &columns, [row])).await
+}
+
+async fn import_temporary_file(
+    pool: &PgPool,
+    write_file: impl FnOnce(&Path) -> anyhow::Result<()>,
+) -> anyhow::Result<()> {
+    let file = tempfile::NamedTempFile::new()?;
+    write_file(file.path())?;
+    import_listings(pool, file.path(), &ImportOptions::new(Utc::now())).await?;
     Ok(())
 }
 
-pub fn convert_listing_to_row(listing: &Listing) -> ImportRow {
+fn convert_listing_to_row(listing: &Listing) -> ImportRow {
     let own_fields = json!({
         "id": listing.id,
         "name": listing.name,

@@ -1,12 +1,15 @@
 //! The development entry point.
 
 mod accounts;
+mod benchmark;
 mod environment;
 mod files;
 mod import;
 mod recorders;
 mod routes;
 mod samples;
+#[cfg(test)]
+mod tests;
 
 use std::path::PathBuf;
 use std::process::ExitCode;
@@ -15,16 +18,14 @@ use chrono::Utc;
 use clap::{Parser, value_parser};
 use lagepunkt_server::catalogue::Category;
 use lagepunkt_server::config::Environment;
-use lagepunkt_server::router::build_router;
 use lagepunkt_server::startup::{init_logging, run_server};
 use sqlx::PgPool;
 
 use crate::accounts::create_test_accounts;
-use crate::environment::{build_dev_state, build_environment, drop_database, prepare_database};
-use crate::import::{
-    convert_listing_to_row, import_listing_row, import_samples_if_empty, write_catalogue,
-};
-use crate::routes::build_dev_router;
+use crate::benchmark::run_radar_benchmark;
+use crate::environment::{build_environment, drop_database, prepare_database};
+use crate::import::{import_generated_listings, import_samples_if_empty, write_catalogue};
+use crate::routes::{DevState, build_dev_router};
 use crate::samples::geography::Geography;
 use crate::samples::{ListingGenerator, generate_catalogue};
 
@@ -52,6 +53,12 @@ enum Command {
         /// The town on whose edge the listing lies
         #[arg(long, default_value = "Dortmund")]
         near: String,
+    },
+    /// Time the radar in a temporary database, and print a Markdown table
+    BenchRadar {
+        /// The numbers of radar orders, separated by commas
+        #[arg(long = "orders", default_value = "1000,10000", value_delimiter = ',')]
+        order_counts: Vec<u32>,
     },
 }
 
@@ -82,15 +89,17 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
         Command::AddListing { category, near } => {
             add_listing(&prepare_database(&database_url).await?, category, &near).await
         }
+        Command::BenchRadar { order_counts } => {
+            run_radar_benchmark(&environment, &order_counts).await
+        }
     }
 }
 
 async fn run_dev_server(environment: &Environment, pool: PgPool) -> anyhow::Result<()> {
     import_samples_if_empty(&pool).await?;
-    let state = build_dev_state(environment, pool).await?;
+    let state = DevState::build(environment, pool).await?;
     create_test_accounts(&state.app).await?;
-    let router = build_router(state.app.clone()).merge(build_dev_router(state.clone()));
-    run_server(state.app, router).await
+    run_server(state.app.clone(), build_dev_router(state)).await
 }
 
 async fn add_listing(pool: &PgPool, category: Category, town_name: &str) -> anyhow::Result<()> {
@@ -99,7 +108,7 @@ async fn add_listing(pool: &PgPool, category: Category, town_name: &str) -> anyh
     let seed: u32 = rand::random();
     let mut generator = ListingGenerator::new(&geography, seed.into(), Utc::now());
     let listing = generator.generate_listing(category, &format!("{seed:08x}"), Some(town));
-    import_listing_row(pool, convert_listing_to_row(&listing)).await?;
+    import_generated_listings(pool, std::slice::from_ref(&listing)).await?;
     println!("Added {}: {} in {}", listing.id, listing.name, listing.city);
     Ok(())
 }

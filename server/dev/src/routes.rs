@@ -9,13 +9,17 @@ use axum::middleware::{self, Next};
 use axum::response::Response;
 use axum::routing::{get, post};
 use axum::{Json, Router};
+use lagepunkt_server::config::Environment;
 use lagepunkt_server::error::{ApiError, ApiResult, ErrorCode};
 use lagepunkt_server::mail::Mail;
 use lagepunkt_server::push::PushMessage;
+use lagepunkt_server::router::build_router;
 use lagepunkt_server::state::AppState;
 use serde::{Deserialize, Serialize};
+use sqlx::PgPool;
 use tower_http::cors::CorsLayer;
 
+use crate::environment::build_app_state;
 use crate::import::{ImportRow, import_listing_row};
 use crate::recorders::{RecordingMailer, RecordingPushSender};
 
@@ -24,6 +28,19 @@ pub struct DevState {
     pub app: AppState,
     pub mailer: Arc<RecordingMailer>,
     pub push_sender: Arc<RecordingPushSender>,
+}
+
+impl DevState {
+    /// Builds the server's state with the recorders handed in.
+    pub async fn build(environment: &Environment, pool: PgPool) -> anyhow::Result<Self> {
+        let mailer = Arc::new(RecordingMailer::default());
+        let push_sender = Arc::new(RecordingPushSender::default());
+        Ok(Self {
+            app: build_app_state(environment, pool, mailer.clone(), push_sender.clone()).await?,
+            mailer,
+            push_sender,
+        })
+    }
 }
 
 /// Recorded messages, oldest first.
@@ -42,6 +59,7 @@ struct PushQuery {
     token: Option<String>,
 }
 
+/// Returns the server's routes together with the `/dev` routes.
 pub fn build_dev_router(state: DevState) -> Router {
     let cors = CorsLayer::new()
         .allow_origin(state.app.config.cors_origins.clone())
@@ -52,7 +70,8 @@ pub fn build_dev_router(state: DevState) -> Router {
         .route("/dev/listings", post(import_listing))
         .route_layer(cors)
         .route_layer(middleware::from_fn(require_loopback_peer))
-        .with_state(state)
+        .with_state(state.clone())
+        .merge(build_router(state.app))
 }
 
 /// The server listens on the local network for phones, and recorded mails hold reset links.

@@ -1,4 +1,4 @@
-use itertools::Itertools;
+use num_format::{Locale, ToFormattedString};
 
 /// Rounds `value` to a positive multiple of `step`.
 #[expect(
@@ -21,9 +21,7 @@ pub fn interpolate_linearly(start: f64, end: f64, fraction: f64) -> f64 {
 
 /// Formats 24500 as `24.500`.
 pub fn format_german_integer(value: i32) -> String {
-    let digits = value.to_string();
-    let groups = digits.as_bytes().rchunks(3).rev();
-    groups.map(String::from_utf8_lossy).join(".")
+    value.to_formatted_string(&Locale::de)
 }
 
 /// Formats 12.2 as `12,2`.
