@@ -1,1 +1,9 @@
-
+mod daily_limit;
+mod delivery;
+mod events;
+mod fixture;
+mod limits;
+mod new_matches;
+mod processes;
+mod pushes;
+mod routes;
