@@ -8,8 +8,6 @@ use super::Place;
 use super::spelling::list_name_spellings;
 use super::tables::Entry;
 
-const ALPHABET: &str = "abcdefghijklmnopqrstuvwxyz";
-
 pub struct PlaceIndex {
     /// Of two equally good matches, the earlier place ranks higher.
     pub places: Vec<Place>,
@@ -90,7 +88,8 @@ impl PlaceIndex {
             if candidates.is_empty() {
                 break;
             }
-            for edited_text in list_edits(head, tail) {
+            let letters = list_letters_at(candidates, edit_offset);
+            for edited_text in list_edits(head, tail, &letters) {
                 matches.extend(match_prefix(candidates, &edited_text));
             }
         }
@@ -138,22 +137,29 @@ fn match_prefix<'a>(terms: &'a [Term], prefix: &str) -> impl Iterator<Item = Ter
 
 fn select_prefix_range<'a>(terms: &'a [Term], prefix: &str) -> &'a [Term] {
     let rest = &terms[terms.partition_point(|term| term.text.as_str() < prefix)..];
-    let match_count = rest
-        .iter()
-        .take_while(|term| term.text.starts_with(prefix))
-        .count();
-    &rest[..match_count]
+    &rest[..rest.partition_point(|term| term.text.starts_with(prefix))]
+}
+
+/// Returns the distinct letters at `offset` in `terms`, which are equal up to there.
+fn list_letters_at(mut terms: &[Term], offset: usize) -> Vec<&str> {
+    let mut letters = Vec::new();
+    while let Some(last_term) = terms.last().filter(|term| term.text.len() > offset) {
+        let letter = &last_term.text[offset..last_term.text.ceil_char_boundary(offset + 1)];
+        letters.push(letter);
+        terms = &terms[..terms.partition_point(|term| &term.text[offset..] < letter)];
+    }
+    letters
 }
 
 /// Deletes, transposes or replaces the first character of `tail`, or inserts a letter before it.
-fn list_edits(head: &str, tail: &str) -> Vec<String> {
+fn list_edits(head: &str, tail: &str, letters: &[&str]) -> Vec<String> {
     let (first, after_first) = tail.split_at(tail.ceil_char_boundary(1));
     let (second, after_second) = after_first.split_at(after_first.ceil_char_boundary(1));
     let mut edits = vec![
         [head, after_first].concat(),
         [head, second, first, after_second].concat(),
     ];
-    for letter in ALPHABET.matches(char::is_alphabetic) {
+    for letter in letters {
         edits.push([head, letter, after_first].concat());
         edits.push([head, letter, tail].concat());
     }
