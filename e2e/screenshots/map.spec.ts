@@ -13,7 +13,7 @@ defineScreenshots('map, drawing and list', async ({ page, t, captureScreen }) =>
   await captureScreen('27-region-too-small');
 
   await traceLoop(page, { turns: 0.85 });
-  await captureScreen('02-map-draw');
+  await captureScreen('02-map-draw', { isDragging: true });
 
   await page.mouse.up();
   await expect(page.getByText(t('map.scope.polygon'))).toBeVisible();

@@ -22,7 +22,7 @@ interface Scenario {
   page: Page;
   /** The app's texts in the language of the variant, for locating controls. */
   t: TFunction;
-  captureScreen: (name: string) => Promise<void>;
+  captureScreen: (name: string, options?: { isDragging: boolean }) => Promise<void>;
 }
 
 /** Resolves once nothing has moved for 600 ms and every picture has loaded. */
@@ -55,7 +55,9 @@ export function defineScreenshots(
         test.describe(variant, () => {
           test.use({ locale, colorScheme, viewport, deviceScaleFactor: 2 });
           test(title, async ({ page }) => {
-            async function captureScreen(name: string) {
+            async function captureScreen(name: string, { isDragging = false } = {}) {
+              // A phone has no hover state.
+              if (!isDragging) await page.mouse.move(0, 0);
               await waitUntilSettled(page);
               await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
             }

@@ -41,6 +41,7 @@ export function createTownLabels(
       LABEL_MARGIN,
     ];
     const box = bounds(centre.subtract(halfSize), centre.add(halfSize));
+    if (!bounds([0, 0], map.getSize()).contains(box)) continue;
     if (labelBoxes.some((otherBox) => otherBox.intersects(box))) continue;
     if (markerPoints.some((markerPoint) => box.pad(0.1).contains(markerPoint))) continue;
     labelBoxes.push(box);

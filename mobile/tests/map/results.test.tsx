@@ -60,7 +60,7 @@ describe('the result list', () => {
 
     act(() => updateSearch({ scope: DORTMUND }));
 
-    expect(await screen.findByText('Straight-line distance from Dortmund')).toBeOnTheScreen();
+    expect(await screen.findByText('Straight line from Dortmund')).toBeOnTheScreen();
   });
 
   it('offers the wider radius that has results', async () => {

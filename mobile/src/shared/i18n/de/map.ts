@@ -55,6 +55,7 @@ export const map = {
     region_too_large: 'Bleiben Sie unter 100.000 km².',
   },
   sheet: {
+    searchAgain: 'Erneut suchen',
     showMore: 'Weitere anzeigen',
     list: 'Liste',
     map: 'Karte',

@@ -57,6 +57,7 @@ export const map: typeof german = {
     region_too_large: 'Stay under 100,000 km².',
   },
   sheet: {
+    searchAgain: 'Search again',
     showMore: 'Show more',
     list: 'List',
     map: 'Map',
@@ -69,9 +70,9 @@ export const map: typeof german = {
     loadMoreFailed: 'More results could not be loaded.',
   },
   origin: {
-    place: 'Straight-line distance from {{place}}',
-    device: 'Straight-line distance from you',
-    centre: 'Straight-line distance from the centre',
+    place: 'Straight line from {{place}}',
+    device: 'Straight line from your position',
+    centre: 'Straight line from the centre',
   },
   sort: {
     title: 'Sort by',

@@ -97,7 +97,7 @@ export function ResultList({ results, view }: ResultListProps): ReactElement {
       initialNumToRender={VISIBLE_CARD_COUNT}
       onEndReached={results.nextPageStatus === 'available' ? results.loadNextPage : undefined}
       onEndReachedThreshold={1}
-      ListHeaderComponent={listings?.length ? <ListCaption results={results} /> : null}
+      ListHeaderComponent={<ListCaption results={results} />}
       ListEmptyComponent={<ListPlaceholder results={results} view={view} />}
       ListFooterComponent={<ListFooter results={results} />}
       contentContainerStyle={styles.content}

@@ -83,13 +83,21 @@ export function SheetHeader({ results, view, onViewChange }: SheetHeaderProps): 
     );
   }
   return (
-    <View style={{ height: collapsedHeight }}>
+    <View style={[{ height: collapsedHeight }, view === 'split' && styles.splitHeader]}>
       <SheetHandle />
       <View style={[styles.row, styles.mapRow]}>
         <View style={styles.texts}>
           <ResultCount results={results} />
           <ScopeCaption />
         </View>
+        {view === 'map' && results.error && !results.resultSet && (
+          <IconButton
+            variant="tonal"
+            icon="refresh"
+            label={t('map.sheet.searchAgain')}
+            onPress={results.retry}
+          />
+        )}
         <Button
           variant="neutral"
           size="medium"
@@ -109,7 +117,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.screenPadding,
   },
-  listRow: { minHeight: 60 },
+  listRow: { minHeight: 52, paddingTop: spacing.xs },
+  splitHeader: { marginBottom: -spacing.md },
   mapRow: { flex: 1, paddingBottom: spacing.xs },
   texts: { flex: 1 },
 });
