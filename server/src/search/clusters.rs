@@ -49,7 +49,7 @@ impl SearchIndex {
         Ok(ClusterList { clusters })
     }
 
-    /// Largest first, a cell joins the nearest marker within reach, and that marker stays put.
+    /// Largest first, a cell joins the nearest marker within the merge distance, without moving it.
     fn merge_cells(&self, mut cells: Vec<Vec<usize>>, zoom: f64) -> Vec<Marker> {
         cells.retain(|rows| !rows.is_empty());
         cells.sort_by_key(|rows| Reverse(rows.len()));

@@ -1,4 +1,4 @@
-//! The one predicate behind lists, counts, clusters, search orders and radar.
+//! The one match function behind lists, counts, clusters, search orders and radar.
 
 use std::ops::Range;
 

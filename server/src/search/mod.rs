@@ -1,6 +1,6 @@
 //! Answers searches from an immutable in-memory index of the catalogue.
 //!
-//! Only `engine` knows PostgreSQL, and only `routes` and `parameters` know HTTP.
+//! Only `engine` depends on PostgreSQL, and only `routes` and `parameters` depend on HTTP.
 
 mod clusters;
 mod compiled_criteria;

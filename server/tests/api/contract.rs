@@ -1,9 +1,9 @@
-use axum::http::StatusCode;
 use lagepunkt_server::openapi::render_openapi_json;
-use serde_json::{Value, json};
+use serde_json::json;
 use sqlx::PgPool;
 
 use crate::support::app::TestApp;
+use crate::support::errors::assert_error;
 
 #[test]
 fn committed_openapi_file_is_current() {
@@ -28,8 +28,7 @@ async fn unknown_route_has_the_error_shape(pool: PgPool) {
 
     let response = app.server.get("/unknown").await;
 
-    response.assert_status_not_found();
-    assert_eq!(response.json::<Value>()["code"], "not_found");
+    assert_error(&response, 404, "not_found");
 }
 
 #[sqlx::test]
@@ -38,8 +37,7 @@ async fn unsupported_method_has_the_error_shape(pool: PgPool) {
 
     let response = app.server.delete("/health").await;
 
-    response.assert_status(StatusCode::METHOD_NOT_ALLOWED);
-    assert_eq!(response.json::<Value>()["code"], "method_not_allowed");
+    assert_error(&response, 405, "method_not_allowed");
 }
 
 #[sqlx::test]
@@ -49,8 +47,7 @@ async fn malformed_json_has_the_error_shape(pool: PgPool) {
     let request = app.server.post("/listings/within").text(r#"{"page": NaN}"#);
     let response = request.content_type("application/json").await;
 
-    response.assert_status_bad_request();
-    assert_eq!(response.json::<Value>()["code"], "malformed_input");
+    assert_error(&response, 400, "malformed_input");
 }
 
 #[sqlx::test]
@@ -60,6 +57,5 @@ async fn body_above_64_kb_has_the_error_shape(pool: PgPool) {
 
     let response = app.server.post("/listings/within").json(&body).await;
 
-    response.assert_status(StatusCode::PAYLOAD_TOO_LARGE);
-    assert_eq!(response.json::<Value>()["code"], "payload_too_large");
+    assert_error(&response, 413, "payload_too_large");
 }

@@ -138,10 +138,10 @@ async fn poi_filter_matches_nothing_without_pois_of_its_type(pool: PgPool) {
 #[sqlx::test]
 async fn divisible_hall_matches_when_any_of_its_sizes_is_in_range(pool: PgPool) {
     let halls = [
-        ("divisible", Some(20000), Some(6000)),
-        ("parts-too-large", Some(20000), Some(9000)),
-        ("indivisible", Some(20000), None),
-        ("too-small", Some(4000), Some(1000)),
+        ("divisible", 20000, Some(6000)),
+        ("parts-too-large", 20000, Some(9000)),
+        ("indivisible", 20000, None),
+        ("too-small", 4000, Some(1000)),
     ]
     .map(|(id, hall_m2, part_m2)| {
         json!({ "id": id, "category": "property", "hall_area_m2": hall_m2, "min_divisible_m2": part_m2 })

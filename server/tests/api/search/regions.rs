@@ -7,6 +7,7 @@ use sqlx::PgPool;
 
 use super::{post_search, search_page};
 use crate::support::app::TestApp;
+use crate::support::errors::assert_error;
 
 #[derive(Deserialize)]
 struct RegionCase {
@@ -69,12 +70,6 @@ async fn rejects_polygon_outside_the_area_limits(pool: PgPool) {
     for case in load_cases().iter().filter(|case| case.expected != "valid") {
         let response = post_search(&app, case.build_request()).await;
 
-        response.assert_status_unprocessable_entity();
-        assert_eq!(
-            response.json::<Value>()["code"],
-            case.expected,
-            "{}",
-            case.name
-        );
+        assert_error(&response, 422, &case.expected);
     }
 }

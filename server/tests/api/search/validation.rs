@@ -1,17 +1,9 @@
-use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use super::post_search;
 use crate::support::app::TestApp;
-
-fn assert_invalid_field(response: &TestResponse, path: &str) {
-    response.assert_status_unprocessable_entity();
-    assert_eq!(
-        response.json::<Value>()["fields"],
-        json!({ path: "invalid_input" })
-    );
-}
+use crate::support::errors::{assert_error, assert_invalid_field};
 
 async fn assert_search_rejects(pool: &PgPool, request: Value, path: &str) {
     let app = TestApp::start(pool).await;
@@ -112,7 +104,7 @@ async fn rejects_polygon_without_vertices(pool: PgPool) {
     )
     .await;
 
-    response.assert_json_contains(&json!({ "code": "region_too_small" }));
+    assert_error(&response, 422, "region_too_small");
 }
 
 #[sqlx::test]
