@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { savePushToken } from '@/shared/api';
+import { type AuthSession, savePushToken } from '@/shared/api';
 import { type PushService, useServices } from '@/shared/services';
 
 import { usePushPermission } from './pushPermission';
@@ -15,13 +15,13 @@ async function registerPushToken(push: PushService, signal: AbortSignal): Promis
  * Gives the session the device's push token once there is permission, and never prompts.
  * As a query, it reruns on foreground and reconnect, which covers a failure and a rotated token.
  */
-export function usePushTokenRegistration(userId: string | undefined): void {
+export function usePushTokenRegistration(session: AuthSession | null): void {
   const { push } = useServices();
   const permission = usePushPermission();
   useQuery({
-    queryKey: ['user-push-token', userId],
+    queryKey: ['user-push-token', session?.user.id, session?.token],
     queryFn: ({ signal }) => registerPushToken(push, signal),
-    enabled: userId !== undefined && permission === 'granted',
+    enabled: session !== null && permission === 'granted',
     staleTime: 0,
   });
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { describeArea, RadiusChips, useSearchStore } from '@/entities/search';
 import type { Area } from '@/shared/api';
@@ -64,14 +64,26 @@ export function AreaField(): ReactElement {
         {!area && <NationwidePreview />}
         {area && hasMap && <AreaPreview area={area} onEdit={() => openAreaEditor(area.type)} />}
         {area?.type === 'radius' && (
-          <RadiusChips
-            radiusKm={area.radiusKm}
-            onChange={(radiusKm) => setArea({ ...area, radiusKm })}
-          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.chipBar}
+            contentContainerStyle={styles.chips}
+          >
+            <RadiusChips
+              radiusKm={area.radiusKm}
+              onChange={(radiusKm) => setArea({ ...area, radiusKm })}
+            />
+          </ScrollView>
         )}
       </View>
     </FieldGroup>
   );
 }
 
-const styles = StyleSheet.create({ controls: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  controls: { gap: spacing.xs },
+  chipBar: { marginHorizontal: -spacing.screenPadding },
+  chips: { paddingHorizontal: spacing.screenPadding, paddingVertical: spacing.xxs },
+});
