@@ -22,7 +22,7 @@ export function AccountPage(): ReactElement {
   const version = getAppVersion();
   return (
     <Screen header={<TabHeader title={t('common.tabs.account')} />}>
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         <View style={styles.hero}>
           {user ? <AccountSummary user={user} /> : <GuestInvitation />}
         </View>
@@ -46,6 +46,7 @@ export function AccountPage(): ReactElement {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
+  content: { gap: spacing.md },
   hero: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
@@ -60,6 +61,5 @@ const useStyles = defineStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.xs,
   },
 }));

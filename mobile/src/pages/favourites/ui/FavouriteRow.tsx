@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -29,6 +29,8 @@ export const FavouriteRow = memo(function FavouriteRow({
 }: FavouriteRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The release of a swipe, and the tap that closes the row again, are not presses of the row.
+  const isSwipedRef = useRef(false);
 
   function renderRemoveButton(): ReactElement {
     return (
@@ -51,13 +53,18 @@ export const FavouriteRow = memo(function FavouriteRow({
   }
 
   return (
-    <ReanimatedSwipeable overshootRight={false} renderRightActions={renderRemoveButton}>
+    <ReanimatedSwipeable
+      overshootRight={false}
+      renderRightActions={renderRemoveButton}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
+    >
       <Touchable
         role="link"
         accessibilityActions={[{ name: 'remove', label: t('favourites.remove') }]}
         onAccessibilityAction={() => onRemove(listing)}
-        onPress={() => openListing(listing.id)}
-        onLongPress={() => onOpenMenu(listing)}
+        onPress={() => !isSwipedRef.current && openListing(listing.id)}
+        onLongPress={() => !isSwipedRef.current && onOpenMenu(listing)}
         style={styles.row}
       >
         <RowContent listing={listing} />

@@ -29,7 +29,7 @@ export function RowContent({ listing, isDisabled = false }: RowContentProps): Re
         source={thumbnail}
         category={category}
         iconSize={26}
-        style={[ROW_IMAGE_BOX, isMuted && styles.mutedImage]}
+        style={[styles.image, isMuted && styles.mutedImage]}
       />
       <View style={styles.texts}>
         <Text variant="label" color={isMuted ? 'textTertiary' : 'textPrimary'} numberOfLines={2}>
@@ -57,11 +57,11 @@ const styles = StyleSheet.create({
   content: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.xs,
   },
-  texts: { flex: 1 },
+  image: { ...ROW_IMAGE_BOX, height: 'auto', minHeight: ROW_IMAGE_BOX.height },
+  texts: { flex: 1, justifyContent: 'center' },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
