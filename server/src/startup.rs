@@ -1,5 +1,6 @@
 //! Runs a built router and the background tasks until the process is told to stop.
 
+use std::io::IsTerminal;
 use std::net::SocketAddr;
 use std::time::Duration;
 
@@ -25,6 +26,7 @@ pub fn init_logging() {
     tracing_subscriber::fmt()
         .with_env_filter(filter)
         .with_writer(std::io::stderr)
+        .with_ansi(std::io::stderr().is_terminal())
         .init();
 }
 
@@ -38,11 +40,15 @@ pub async fn run_server(state: AppState, router: Router) -> anyhow::Result<()> {
         .with_context(|| format!("cannot listen on BIND_ADDRESS {bind_address}"))?;
     tracing::info!("listening on http://{}", listener.local_addr()?);
 
-    let _background_tasks = spawn_background_tasks(&state);
+    let mut background_tasks = spawn_background_tasks(&state);
     let server = tokio::spawn(serve_connections(state.clone(), listener, router));
     tokio::select! {
         _ = sigterm.recv() => {}
         _ = sigint.recv() => {}
+        // Serving on would hide that the index, mails or pushes have stopped.
+        Some(Err(error)) = background_tasks.join_next() => {
+            return Err(error).context("a background task panicked");
+        }
     }
 
     state.shutdown.cancel();

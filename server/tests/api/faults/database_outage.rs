@@ -93,6 +93,22 @@ async fn account_routes_answer_503_while_the_database_is_frozen(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn pool_replaces_connections_that_froze_while_in_use(pool: PgPool) {
+    let (app, user, proxy) = start_behind_proxy(&pool, ProxyMode::Forward).await;
+    let mut connections = Vec::new();
+    for _ in 0..app.state.pool.options().get_max_connections() {
+        connections.push(app.state.pool.acquire().await.unwrap());
+    }
+    proxy.set_mode(ProxyMode::Freeze);
+    drop(connections);
+    assert_account_routes_unavailable(&app, &user).await;
+
+    proxy.set_mode(ProxyMode::Forward);
+
+    app.get_account(&user).await.assert_status_ok();
+}
+
+#[sqlx::test]
 async fn blocked_query_ends_at_the_request_deadline(pool: PgPool) {
     let (app, user) = TestApp::start_with_user(&pool).await;
     let mut transaction = pool.begin().await.unwrap();

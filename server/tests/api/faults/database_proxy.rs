@@ -13,7 +13,7 @@ pub enum ProxyMode {
     Forward,
     /// Closes every connection, as a stopped database does.
     Disconnect,
-    /// Keeps connections open and passes nothing on, as a frozen database does.
+    /// Leaves connections open and silent for good, as a host that has lost power does.
     Freeze,
 }
 
@@ -64,6 +64,8 @@ async fn forward_connection(
         _ = mode.wait_for(|mode| *mode != ProxyMode::Forward) => {}
         result = copy_bidirectional(&mut client, &mut server) => return result.map(drop),
     }
-    mode.wait_for(|mode| *mode != ProxyMode::Freeze).await.ok();
+    if *mode.borrow() == ProxyMode::Freeze {
+        std::future::pending::<()>().await;
+    }
     Ok(())
 }
