@@ -114,7 +114,8 @@ a:where(:hover, :active) {
 }
 .brand img {
   border-radius: 7px;
-  box-shadow: 0 0 0 1px var(--hero-variant);
+  outline: 1px solid var(--hero-variant);
+  outline-offset: -1px;
 }
 .site-footer {
   margin-top: auto;

@@ -29,12 +29,14 @@
   gap: 8px;
 }
 .tiles .card {
+  display: grid;
+  align-content: space-between;
   flex: 1 1 40%;
   padding: 12px 12px 14px 16px;
 }
 .tiles dt {
   display: flex;
-  align-items: center;
+  align-items: start;
   justify-content: space-between;
   color: var(--text-tertiary);
   font: var(--font-caption);

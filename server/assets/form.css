@@ -22,7 +22,7 @@
 .form-illustration .map {
   position: absolute;
   top: -32px;
-  right: -12px;
+  right: -20px;
   width: 232px;
 }
 .form-illustration .map-states {

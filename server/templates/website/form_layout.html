@@ -7,11 +7,11 @@
     {% call graphics::render_map() %}
       {{ graphics::render_pin("warehouse", "package-variant-closed", 283, 200) }}
       {{ graphics::render_pin("park", "factory", 495, 300) }}
-      {{ graphics::render_pin("property", "warehouse", 268, 314) }}
+      {{ graphics::render_pin("property", "warehouse", 296, 330) }}
       {{ graphics::render_pin("provider", "truck", 424, 408) }}
-      {{ graphics::render_pin("park", "factory", 112, 402) }}
-      {{ graphics::render_pin("provider", "truck", 196, 542) }}
-      {{ graphics::render_pin("property", "warehouse", 384, 730) }}
+      {{ graphics::render_pin("park", "factory", 122, 604) }}
+      {{ graphics::render_pin("provider", "truck", 262, 668) }}
+      {{ graphics::render_pin("property", "warehouse", 404, 722) }}
     {% endcall %}
     <p>{{ page.translate("layout.claim") }}</p>
   </div>

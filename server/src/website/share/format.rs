@@ -19,6 +19,9 @@ pub enum Unit {
     Percent,
     Euros,
     EurosPerM2,
+    /// Always with cents.
+    #[serde(rename = "euros_per_m2")]
+    RentPerM2,
     TonnesPerM2,
     Pallets,
     Months,
@@ -57,6 +60,7 @@ impl Formatter {
     pub fn format_quantity(self, value: f64, unit: Unit) -> String {
         let digits = match unit {
             Unit::Kilometres => format!("{value:.1}"),
+            Unit::RentPerM2 => format!("{value:.2}"),
             Unit::Euros | Unit::EurosPerM2 if value.fract() != 0.0 => format!("{value:.2}"),
             _ => ((value * 100.0).round() / 100.0).to_string(),
         };
@@ -141,6 +145,7 @@ mod tests {
             (3.96, Unit::Kilometres, "4,0 km", "4.0 km"),
             (430.0, Unit::Percent, "430 %", "430%"),
             (6.2, Unit::EurosPerM2, "6,20 €/m²", "€6.20/m²"),
+            (7.0, Unit::RentPerM2, "7,00 €/m²", "€7.00/m²"),
             (1_250_000.0, Unit::Euros, "1.250.000 €", "€1,250,000"),
             (1.0, Unit::Months, "1 Monat", "1 month"),
             (3.0, Unit::Months, "3 Monate", "3 months"),

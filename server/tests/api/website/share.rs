@@ -129,7 +129,7 @@ async fn shows_the_site(pool: PgPool) {
             "Kassel-Calden",
             "11,1 km",
             "Luftlinie",
-            "Median bundesweit",
+            "Median der Parks bundesweit",
             "7,2 %",
         ],
     );

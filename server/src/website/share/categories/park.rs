@@ -13,7 +13,7 @@ pub fn build_expose(formatter: Formatter, facts: &ParkFacts, site: &SiteFacts) -
                 .or(formatter.label_quantity("total_area", facts.total_area_m2, Unit::Area)),
             formatter.label_quantity("land_price", facts.land_price_per_m2, Unit::EurosPerM2),
             formatter.label_quantity("trade_tax", site.trade_tax_rate, Unit::Percent),
-            formatter.label_quantity("motorway", site.motorway_km, Unit::Kilometres),
+            formatter.label_quantity("motorway_distance", site.motorway_km, Unit::Kilometres),
         ]),
         capacity: build_capacity(
             formatter,

@@ -37,7 +37,7 @@ pub fn build_expose(formatter: Formatter, facts: &PropertyFacts, today: NaiveDat
 }
 
 fn label_price(formatter: Formatter, facts: &PropertyFacts) -> Option<Fact> {
-    let rent = formatter.label_quantity("rent", facts.rent_per_m2, Unit::EurosPerM2);
+    let rent = formatter.label_quantity("rent", facts.rent_per_m2, Unit::RentPerM2);
     let sale_price = formatter.label_quantity("sale_price", facts.sale_price_eur, Unit::Euros);
     let price = match facts.offer {
         Some(Offer::Sale) => sale_price,
@@ -79,7 +79,7 @@ fn build_cost_section(formatter: Formatter, facts: &PropertyFacts) -> Section {
     let blocks = [
         Block::Rows(collect_known([
             label_price(formatter, facts),
-            formatter.label_quantity("service_charge", service_charge, Unit::EurosPerM2),
+            formatter.label_quantity("service_charge", service_charge, Unit::RentPerM2),
         ])),
         Block::Total(label_monthly_cost(formatter, facts)),
     ];
