@@ -16,7 +16,7 @@ function createClientAddressHeader() {
 }
 
 export function createCredentials() {
-  return { email: `k.albers.${randomUUID().slice(0, 6)}@example.com`, password: randomUUID() };
+  return { email: `albers.${randomUUID().slice(0, 6)}@example.com`, password: randomUUID() };
 }
 
 /** Registers a new user through the API. `headers` authorises further API requests. */

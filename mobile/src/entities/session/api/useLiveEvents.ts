@@ -6,7 +6,7 @@ import { useIsOnline } from '@/shared/api';
 
 import { type LiveEventType, subscribeToEvents } from './eventSocket';
 import { getQueryUserId } from './userQueries';
-import { useSessionStore } from '../model/sessionStore';
+import { useSession } from '../model/sessionStore';
 
 /** A device that sends its queue causes one event per change. */
 const FAVOURITES_DEBOUNCE_MS = 500;
@@ -18,7 +18,7 @@ function subscribeToFocus(onChange: () => void): () => void {
 /** Refetches the user's data when the server reports a change, while the app is in use. */
 export function useLiveEvents(): void {
   const queryClient = useQueryClient();
-  const token = useSessionStore((state) => state.session?.token);
+  const token = useSession()?.token;
   const isOnline = useIsOnline();
   const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
   const refetchFavourites = useDebouncedCallback(

@@ -31,8 +31,12 @@ export function getSession(): AuthSession | null {
   return useSessionStore.getState().session;
 }
 
+export function useSession(): AuthSession | null {
+  return useSessionStore((state) => state.session);
+}
+
 export function useUser(): User | null {
-  return useSessionStore((state) => state.session?.user ?? null);
+  return useSession()?.user ?? null;
 }
 
 /** Replaces the session, and queues the sign-out of the previous one. */

@@ -39,7 +39,7 @@ export function AccountSummary({ user }: { user: User }): ReactElement {
           <Icon name="account" size={sizes.iconLarge} color="onHero" />
         </View>
         <View style={styles.fill}>
-          <Text variant="bodyStrong" color="onHero">
+          <Text variant="bodyStrong" color="onHero" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </Text>
           <View style={styles.syncState}>

@@ -22,7 +22,8 @@ export function ProfileSection({ user }: { user: User }): ReactElement {
             key={field}
             icon={icon}
             title={t(`account.field.${field}`)}
-            trailing={<RowValue>{user[field] ?? t('account.profile.notSet')}</RowValue>}
+            subtitle={user[field] ?? undefined}
+            trailing={!user[field] && <RowValue>{t('account.profile.notSet')}</RowValue>}
             onPress={() => router.navigate({ pathname: '/profile', params: { field } })}
           />
         ))}

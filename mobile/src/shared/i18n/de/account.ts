@@ -37,7 +37,7 @@ export const account = {
   signIn: {
     action: 'Anmelden',
     tagline: 'Gute Standorte\nimmer im Blick.',
-    intro: 'Ihre Favoriten und Suchaufträge auf jedem Gerät.',
+    intro: 'Favoriten und Suchaufträge auf jedem Gerät.',
     forgotPassword: 'Passwort vergessen?',
     continueAsGuest: 'Als Gast fortfahren',
     expired: {

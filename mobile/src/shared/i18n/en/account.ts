@@ -39,7 +39,7 @@ export const account: typeof german = {
   signIn: {
     action: 'Sign in',
     tagline: 'Good locations,\nalways in view.',
-    intro: 'Your favourites and search orders on every device.',
+    intro: 'Favourites and search orders on every device.',
     forgotPassword: 'Forgot password?',
     continueAsGuest: 'Continue as guest',
     expired: {
