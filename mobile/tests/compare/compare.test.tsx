@@ -1,16 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing } from '../support/buildListing';
+import { pressControl } from '../support/controls';
 import { failListingRequests } from '../support/listings';
 import { renderApp } from '../support/renderApp';
 import { renderSignedInApp } from '../support/session';
 
 const COMPARE_PATH = '/compare?ids=property-0,property-1';
 const BEST_HEIGHT_LABEL = 'Ceiling height, Logistikhalle Lünen: 9 m, best value';
-
-async function pressShare() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Share comparison' }));
-}
 
 describe('Compare', () => {
   it('names the best value of a row for screen readers', async () => {
@@ -23,7 +20,7 @@ describe('Compare', () => {
   it("opens an exposé from its column's header", async () => {
     await renderApp({ path: COMPARE_PATH });
 
-    fireEvent.press(await screen.findByRole('link', { name: /Logistikhalle Lünen/ }));
+    await pressControl(/Logistikhalle Lünen/, 'link');
 
     expect(await screen.findByRole('heading', { name: 'Logistikhalle Lünen' })).toBeOnTheScreen();
   });
@@ -63,7 +60,7 @@ describe('Compare', () => {
   it('shares the table as a PDF', async () => {
     const device = await renderApp({ path: COMPARE_PATH });
 
-    await pressShare();
+    await pressControl('Share comparison');
 
     await waitFor(() =>
       expect(device.handovers).toMatchObject([
@@ -76,7 +73,7 @@ describe('Compare', () => {
     const device = await renderApp({ path: COMPARE_PATH });
     jest.spyOn(device.services.share, 'sharePdf').mockRejectedValue(new Error('disk is full'));
 
-    await pressShare();
+    await pressControl('Share comparison');
 
     expect(await screen.findByText('The PDF could not be created')).toBeOnTheScreen();
   });

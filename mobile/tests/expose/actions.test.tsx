@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { useSearchStore } from '@/entities/search';
 import { API_URL } from '@fakes/api/responses';
@@ -6,18 +6,15 @@ import { SPARSE_PARK } from '@fakes/api/sparsePark';
 import { createFakeDevice } from '@fakes/device';
 
 import { buildListing } from '../support/buildListing';
+import { pressControl } from '../support/controls';
 import { renderExpose } from '../support/listings';
 
 const PARK = buildListing('park-0');
 const SHARE_URL = `${API_URL}/share/park-0`;
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function openContactSheet({ listing = PARK, missingApps = [] } = {}) {
   const device = await renderExpose(listing, createFakeDevice({ missingApps }));
-  pressButton('Contact');
+  await pressControl('Contact');
   await screen.findByRole('button', { name: 'Call' });
   return device;
 }
@@ -26,7 +23,7 @@ describe('Navigate', () => {
   it('opens the maps app at the listing', async () => {
     const device = await renderExpose(PARK);
 
-    pressButton('Navigate');
+    await pressControl('Navigate');
 
     expect(device.handovers).toEqual([
       { target: 'maps', payload: { coordinate: [7.45, 51.53], label: PARK.name } },
@@ -36,7 +33,7 @@ describe('Navigate', () => {
   it('copies the coordinates without a maps app', async () => {
     const device = await renderExpose(PARK, createFakeDevice({ missingApps: ['maps'] }));
 
-    pressButton('Navigate');
+    await pressControl('Navigate');
 
     expect(await screen.findByText('Coordinates copied')).toBeOnTheScreen();
     expect(device.handovers).toEqual([{ target: 'clipboard', payload: '51.53, 7.45' }]);
@@ -46,7 +43,7 @@ describe('Navigate', () => {
     const device = await renderExpose(PARK, createFakeDevice({ missingApps: ['maps'] }));
     jest.spyOn(device.services.clipboard, 'copyText').mockRejectedValue(new Error('unavailable'));
 
-    pressButton('Navigate');
+    await pressControl('Navigate');
 
     expect(await screen.findByText('Could not copy')).toBeOnTheScreen();
   });
@@ -56,7 +53,7 @@ describe('Share', () => {
   it('sends the link to the public exposé', async () => {
     const device = await renderExpose(PARK);
 
-    pressButton('Share');
+    await pressControl('Share');
 
     expect(device.handovers).toMatchObject([{ target: 'shareLink', payload: { url: SHARE_URL } }]);
   });
@@ -65,7 +62,7 @@ describe('Share', () => {
     const device = await renderExpose(PARK);
     jest.spyOn(device.services.share, 'shareLink').mockRejectedValue(new Error('unavailable'));
 
-    pressButton('Share');
+    await pressControl('Share');
 
     expect(await screen.findByText('Link copied')).toBeOnTheScreen();
     expect(device.handovers).toEqual([{ target: 'clipboard', payload: SHARE_URL }]);
@@ -82,7 +79,7 @@ describe('the contact sheet', () => {
   it("prefills the mail with the listing's name and link", async () => {
     const device = await openContactSheet();
 
-    pressButton('Write e-mail');
+    await pressControl('Write e-mail');
 
     expect(device.handovers[0].payload).toEqual({
       recipient: 'kontakt@example.com',
@@ -94,7 +91,7 @@ describe('the contact sheet', () => {
   it('copies the address and the enquiry without a mail app', async () => {
     const device = await openContactSheet({ missingApps: ['mail'] });
 
-    pressButton('Write e-mail');
+    await pressControl('Write e-mail');
 
     expect(await screen.findByText('Address and enquiry copied')).toBeOnTheScreen();
     expect(device.handovers[0].payload).toMatch(/^kontakt@example.com\nEnquiry: Gewerbepark/);
@@ -103,7 +100,7 @@ describe('the contact sheet', () => {
   it('copies a phone number', async () => {
     const device = await openContactSheet();
 
-    pressButton('Copy Phone: 030 23125 100');
+    await pressControl('Copy Phone: 030 23125 100');
 
     expect(await screen.findByText('Phone number copied')).toBeOnTheScreen();
     expect(device.handovers).toEqual([{ target: 'clipboard', payload: '030 23125 100' }]);
@@ -114,9 +111,9 @@ describe('the contact sheet', () => {
     const device = await openContactSheet({
       listing: { ...PARK, contacts: [...PARK.contacts, municipality] },
     });
-    fireEvent.press(screen.getByRole('radio', { name: 'Municipality' }));
+    await pressControl('Municipality', 'radio');
 
-    pressButton('Call');
+    await pressControl('Call');
 
     expect(device.handovers).toEqual([{ target: 'url', payload: 'tel:03023125200' }]);
   });
@@ -136,7 +133,7 @@ describe('an exposé', () => {
   it('opens the land-use plan', async () => {
     const device = await renderExpose(PARK);
 
-    pressButton('Open the land-use plan');
+    await pressControl('Open the land-use plan');
 
     expect(device.handovers).toEqual([{ target: 'url', payload: PARK.facts.planUrl }]);
   });
@@ -144,7 +141,7 @@ describe('an exposé', () => {
   it('expands its map', async () => {
     await renderExpose(PARK);
 
-    pressButton('Expand map');
+    await pressControl('Expand map');
 
     expect(await screen.findByRole('button', { name: 'Centre on the site' })).toBeOnTheScreen();
   });
@@ -152,7 +149,7 @@ describe('an exposé', () => {
   it('searches for alternatives near a withdrawn listing', async () => {
     await renderExpose({ ...PARK, status: 'withdrawn' });
 
-    pressButton('Find alternatives nearby');
+    await pressControl('Find alternatives nearby');
 
     expect(await screen.findByTestId('map-page')).toBeOnTheScreen();
     expect(useSearchStore.getState()).toMatchObject({

@@ -6,10 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { formatPostalAddress } from '@/entities/listing';
 import type { ListingDetail } from '@/shared/api';
 import { fitBounds } from '@/shared/geo';
-import { joinParts } from '@/shared/lib';
 import { type MapCamera, useServices } from '@/shared/services';
-import { durationsMs, spacing } from '@/shared/theme';
-import { ActionBar, Button, IconButton, NavigationBar, Screen, Text } from '@/shared/ui';
+import { durationsMs, shadows, spacing } from '@/shared/theme';
+import { ActionBar, Button, Card, IconButton, NavigationBar, Screen, Text } from '@/shared/ui';
 
 import { ListingLoader } from './ListingLoader';
 import { buildSiteMarker, getSiteBbox } from '../model/location';
@@ -31,12 +30,6 @@ function SiteMap({ listing }: { listing: ListingDetail }): ReactElement {
       header={<NavigationBar title={t('detail.section.location')} />}
       footer={
         <ActionBar>
-          <View style={styles.address}>
-            <Text variant="bodyStrong">{listing.name}</Text>
-            <Text variant="bodySmall" color="textTertiary" selectable>
-              {joinParts([formatPostalAddress(listing), listing.state])}
-            </Text>
-          </View>
           <Button
             label={t('detail.navigate')}
             icon="navigation-variant-outline"
@@ -53,6 +46,12 @@ function SiteMap({ listing }: { listing: ListingDetail }): ReactElement {
           markers={[buildSiteMarker(listing)]}
         />
       )}
+      <Card style={styles.address}>
+        <Text variant="bodyStrong">{listing.name}</Text>
+        <Text variant="bodySmall" color="textTertiary" selectable>
+          {formatPostalAddress(listing)}
+        </Text>
+      </Card>
       <View style={styles.recentreButton}>
         <IconButton
           icon="image-filter-center-focus"
@@ -70,6 +69,11 @@ export function SiteMapPage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  address: { gap: 2, marginBottom: spacing.xxs },
+  address: {
+    gap: 2,
+    margin: spacing.screenPadding,
+    paddingVertical: spacing.sm,
+    boxShadow: shadows.floating,
+  },
   recentreButton: { position: 'absolute', right: spacing.screenPadding, bottom: spacing.md },
 });
