@@ -23,7 +23,7 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 col { width: 118pt; }
 tbody, tr { break-inside: avoid; }
 th, td { padding: 2.2pt 5pt; text-align: left; vertical-align: top; overflow-wrap: break-word; }
-th:first-child { padding-left: 0; }
+tr > :first-child { padding-left: 0; }
 .pictures td { padding: 0 0 3pt 5pt; }
 .picture { height: 62pt; overflow: hidden; border-radius: 6pt; }
 .picture img { width: 100%; height: 100%; object-fit: cover; }

@@ -3,15 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListingImage, openListing } from '@/entities/listing';
-import { radius, spacing } from '@/shared/theme';
+import { radius } from '@/shared/theme';
 import { Badge, COMPACT_FONT_SCALE, Text, Touchable } from '@/shared/ui';
 
 import type { Column } from '../model/comparison';
 import { hyphenateCompounds } from '../model/lineBreaks';
 
 export const HEADER_IMAGE_HEIGHT = 72;
+/** In a narrower column, the star would wrap the badge's German label. */
+const MIN_WIDTH_FOR_STAR = 114;
 
-export function ColumnHeader({ column }: { column: Column }): ReactElement {
+interface ColumnHeaderProps {
+  column: Column;
+  width: number;
+}
+
+export function ColumnHeader({ column, width }: ColumnHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { id, category, name, city, status, thumbnail } = column.listing;
   const bestCountLabel = t('compare.bestCount', { count: column.bestCount });
@@ -38,7 +45,11 @@ export function ColumnHeader({ column }: { column: Column }): ReactElement {
       </View>
       <View style={styles.badge}>
         {column.bestCount > 0 ? (
-          <Badge label={bestCountLabel} tone="success" icon="star" />
+          <Badge
+            label={bestCountLabel}
+            tone="success"
+            icon={width < MIN_WIDTH_FOR_STAR ? undefined : 'star'}
+          />
         ) : (
           <Badge label={bestCountLabel} />
         )}

@@ -68,7 +68,7 @@ export function ComparisonTable({ comparison }: { comparison: Comparison }): Rea
       <View style={{ width: tableWidth }}>
         <View style={[styles.columns, styles.header]}>
           {columns.map((column) => (
-            <ColumnHeader key={column.listing.id} column={column} />
+            <ColumnHeader key={column.listing.id} column={column} width={columnWidth} />
           ))}
         </View>
         <ScrollView tabIndex={0} contentContainerStyle={styles.rows}>

@@ -9,6 +9,8 @@ import { COMPACT_FONT_SCALE, Text } from '@/shared/ui';
 import type { Benchmark, Median } from '../../model/benchmark';
 
 const TRACK_HEIGHT = 12;
+/** Nearer to an end of the scale than this, the value's label would cover that end's label. */
+const MIN_END_CLEARANCE = 30;
 
 interface ScaleLabelProps {
   children: ReactNode;
@@ -57,8 +59,8 @@ export function BenchmarkBar({ benchmark }: { benchmark: Benchmark }): ReactElem
     <View style={styles.bar}>
       <View>
         <View aria-hidden style={[styles.spacedRow, styles.bounds]}>
-          <ScaleLabel>{formatPercent(minRate)}</ScaleLabel>
-          <ScaleLabel>{formatPercent(maxRate)}</ScaleLabel>
+          <ScaleLabel>{position >= MIN_END_CLEARANCE && formatPercent(minRate)}</ScaleLabel>
+          <ScaleLabel>{100 - position >= MIN_END_CLEARANCE && formatPercent(maxRate)}</ScaleLabel>
         </View>
         <View style={[styles.valueLabel, { left: `${position - 50}%` }]}>
           <Text variant="label" color="onSelected" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>

@@ -8,6 +8,14 @@ import { Text } from '@/shared/ui';
 import { useHasLargeText } from './useHasLargeText';
 import { type Feature, getSpokenLabel } from '../../model/features';
 
+const MAX_HALF_ROW_LENGTH = 15;
+
+/** On a small screen a long label takes a whole row, which would leave a gap before it. */
+function moveLongLabelsLast(features: Feature[]): Feature[] {
+  const isLong = ({ label }: Feature): boolean => label.length > MAX_HALF_ROW_LENGTH;
+  return [...features.filter((feature) => !isLong(feature)), ...features.filter(isLong)];
+}
+
 function getLabelColor({ isAbsent, isMatch }: Feature): ColorName {
   if (isMatch) return 'success';
   return isAbsent ? 'textTertiary' : 'textPrimary';
@@ -18,7 +26,7 @@ export function Checklist({ features }: { features: Feature[] }): ReactElement {
   const minWidth = useHasLargeText() ? '100%' : '50%';
   return (
     <View role="list" style={styles.list}>
-      {features.map((feature) => (
+      {moveLongLabelsLast(features).map((feature) => (
         <View
           key={feature.label}
           accessible
@@ -47,9 +55,9 @@ const useStyles = defineStyles(({ colors }) => ({
     gap: 6,
     minHeight: 32,
     maxWidth: '100%',
-    paddingHorizontal: spacing.xs,
+    paddingLeft: spacing.xs,
     borderRadius: radius.small,
   },
-  match: { backgroundColor: colors.successContainer },
+  match: { paddingRight: spacing.xs, backgroundColor: colors.successContainer },
   label: { flexShrink: 1 },
 }));
