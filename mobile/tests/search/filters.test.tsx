@@ -3,7 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateSearch, useSearchStore } from '@/entities/search';
 import { CATEGORIES } from '@/shared/api';
 
+import { disconnectDevice } from '../support/account';
 import { getRequests } from '../support/apiServer';
+import { fillField, pressControl } from '../support/controls';
 import { layOutMap, renderApp } from '../support/renderApp';
 
 const RANGE_ERROR = /The maximum must be at least 10,000\sm²/;
@@ -19,17 +21,9 @@ function getApplyButton() {
   return screen.getByLabelText(/^Show .*results?$/);
 }
 
-function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-}
-
 async function enterInvertedRange() {
-  typeText('Hall area min', '10,000');
-  typeText('Hall area max', '5,000');
+  await fillField('Hall area min', '10,000');
+  await fillField('Hall area max', '5,000');
   await screen.findByText(RANGE_ERROR);
 }
 
@@ -53,7 +47,7 @@ describe('a range', () => {
     await openFilters();
     await enterInvertedRange();
 
-    typeText('Hall area min', '1000');
+    await fillField('Hall area min', '1000');
 
     await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
   });
@@ -61,7 +55,7 @@ describe('a range', () => {
   it('explains a negative number', async () => {
     await openFilters();
 
-    typeText('Ceiling height min', '-3');
+    await fillField('Ceiling height min', '-3');
 
     expect(await screen.findByText('Please enter a number of 0 or more.')).toBeOnTheScreen();
   });
@@ -70,14 +64,14 @@ describe('a range', () => {
     await openFilters();
     await enterInvertedRange();
 
-    pressControl('Parks');
+    await pressControl('Parks', 'radio');
 
     expect(await screen.findByText(/correct your input under “Properties”/)).toBeOnTheScreen();
   });
 
   it('replaces a typed number with the step that the slider is moved to', async () => {
     await openFilters();
-    typeText('Hall area min', '1234');
+    await fillField('Hall area min', '1234');
 
     fireEvent(screen.getByLabelText('Hall area'), 'valueChange', 7);
 
@@ -89,7 +83,7 @@ describe('Apply', () => {
   it('counts the matches of the edited filters', async () => {
     await openFilters({ q: 'Unna' });
 
-    pressControl('Heated');
+    await pressControl('Heated', 'switch');
 
     await waitFor(() =>
       expect(getRequests('/listings/within').at(-1).body).toEqual({
@@ -103,11 +97,11 @@ describe('Apply', () => {
 
   it('applies the value of each control', async () => {
     await openFilters();
-    pressControl('Rent');
-    typeText('Ceiling height min', '10,5');
-    typeText('Monthly rent per m² max', '6.50');
-    pressControl('Increase Loading docks');
-    pressControl('Industrial (GI)');
+    await pressControl('Rent', 'radio');
+    await fillField('Ceiling height min', '10,5');
+    await fillField('Monthly rent per m² max', '6.50');
+    await pressControl('Increase Loading docks');
+    await pressControl('Industrial (GI)', 'checkbox');
 
     const { filters } = await applyFilters();
 
@@ -122,15 +116,15 @@ describe('Apply', () => {
 
   it('shows the selected category alone', async () => {
     await openFilters({ categories: CATEGORIES });
-    pressControl('Storage');
-    pressControl('Chilled');
+    await pressControl('Storage', 'radio');
+    await pressControl('Chilled', 'checkbox');
 
     expect((await applyFilters()).categories).toEqual(['warehouse']);
   });
 
   it('keeps all categories when only POI proximity is set', async () => {
     await openFilters({ categories: CATEGORIES });
-    pressControl('Airport');
+    await pressControl('Airport', 'switch');
 
     expect(await applyFilters()).toMatchObject({
       categories: CATEGORIES,
@@ -140,8 +134,8 @@ describe('Apply', () => {
 
   it('keeps the filters of a category that is not shown', async () => {
     await openFilters();
-    pressControl('Heated');
-    pressControl('Storage');
+    await pressControl('Heated', 'switch');
+    await pressControl('Storage', 'radio');
 
     expect((await applyFilters()).filters).toEqual({ property: { heated: true } });
   });
@@ -160,7 +154,7 @@ describe('Apply', () => {
     const device = await openFilters();
     await screen.findByText('Show 7 results');
 
-    device.setIsOnline(false);
+    disconnectDevice(device);
 
     expect(await screen.findByText('Filters need a connection.')).toBeOnTheScreen();
     expect(getApplyButton()).toBeDisabled();
@@ -172,14 +166,14 @@ describe('Reset', () => {
     await openFilters({ filters: { property: { heated: true }, park: { minPlotM2: 5000 } } });
 
     fireEvent.press(screen.getByText('Reset'));
-    pressControl('Parks');
+    await pressControl('Parks', 'radio');
 
     expect((await applyFilters()).filters).toEqual({});
   });
 
   it('clears invalid text', async () => {
     await openFilters();
-    typeText('Hall area min', 'large');
+    await fillField('Hall area min', 'large');
 
     fireEvent.press(screen.getByText('Reset'));
 
@@ -196,9 +190,9 @@ describe('the screen', () => {
 
   it('asks before it discards changes', async () => {
     await openFilters();
-    typeText('Hall area min', '5000');
+    await fillField('Hall area min', '5000');
 
-    pressControl('Close');
+    await pressControl('Close');
 
     expect(await screen.findByText('Discard your input?')).toBeOnTheScreen();
   });

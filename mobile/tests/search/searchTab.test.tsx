@@ -4,7 +4,9 @@ import { http, HttpResponse } from 'msw';
 import { updateSearch, useSearchStore } from '@/entities/search';
 import { CATEGORIES } from '@/shared/api';
 import { API_URL } from '@fakes/api/responses';
+import { createFakeDevice } from '@fakes/device';
 
+import { disconnectDevice } from '../support/account';
 import { apiServer, getRequests } from '../support/apiServer';
 import { layOutMap, renderApp, restartApp } from '../support/renderApp';
 
@@ -165,10 +167,10 @@ describe('the Search tab', () => {
   });
 
   it('is disabled offline, with the reason', async () => {
-    apiServer.use(http.all(`${API_URL}/*`, () => HttpResponse.error()));
-    const device = await openSearchTab();
+    const device = createFakeDevice();
+    disconnectDevice(device);
 
-    device.setIsOnline(false);
+    await renderApp({ path: '/search', device });
 
     expect(await screen.findByText('Search and filters need a connection.')).toBeOnTheScreen();
     expect(screen.getByLabelText(FIELD_LABEL)).toBeDisabled();
