@@ -4,7 +4,9 @@ import { selectChips, showResults } from '../support/filters';
 import { openNearbyMap } from '../support/map';
 import { expect, test } from '../support/test';
 
-test('check 5: a minimum above the maximum disables Apply and shows a range error', async ({ page }) => {
+test('check 5: a minimum above the maximum disables Apply and shows a range error', async ({
+  page,
+}) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Filters' }).click();
   await page.getByRole('radio', { name: 'Properties' }).click();
@@ -16,7 +18,9 @@ test('check 5: a minimum above the maximum disables Apply and shows a range erro
   await expect(page.getByRole('button', { name: 'Show results' })).toBeDisabled();
 });
 
-test('check 6: every result of a provider profile has its industry and process', async ({ page }) => {
+test('check 6: every result of a provider profile has its industry and process', async ({
+  page,
+}) => {
   await page.goto('/search');
   await page.getByRole('button', { name: 'Provider search profile' }).click();
   await selectChips(page, 'Food', 'Cold chain');
@@ -38,13 +42,18 @@ test('Apply returns to the list that Filters was opened from', async ({ page }) 
   await expect(page.getByRole('button', { name: 'Sort: Distance' })).toBeInViewport();
 });
 
-test('the provider profile of a signed-in user is saved to the account', async ({ page, request }) => {
+test('the provider profile of a signed-in user is saved to the account', async ({
+  page,
+  request,
+}) => {
   const user = await registerUser(request);
   await openSignedIn(page, user, '/provider-profile');
   await selectChips(page, 'Pharma');
 
   await showResults(page);
 
-  const response = await request.get(`${API_URL}/account/provider-profile`, { headers: user.headers });
+  const response = await request.get(`${API_URL}/account/provider-profile`, {
+    headers: user.headers,
+  });
   expect(await response.json()).toEqual({ industries: ['pharma'], services: [], processes: [] });
 });

@@ -1,22 +1,42 @@
 import type { Page } from '@playwright/test';
 
+import { containsBbox, getAreaBbox } from '../../mobile/src/shared/geo/bbox';
+import { projectBbox, projectCoordinate } from '../../mobile/src/shared/geo/mercator';
 import { selectChips, selectSliderStop, showResults } from '../support/filters';
 import { openNearbyMap, traceLoop } from '../support/map';
 import { expect, test } from '../support/test';
 
+const KASSEL = [9.49, 51.31];
+const BAD_HERSFELD = [9.71, 50.87];
 const DAY_MS = 86_400_000;
 const MAX_DAYS_IN_SIX_MONTHS = 184;
 
+/** Returns the bounds of the map once it shows the whole radius. */
 async function searchWithin50Km(page: Page, city: string, state: string) {
   await page.getByRole('searchbox').fill(city);
   await page.getByRole('button', { name: `${city} ${state}`, exact: true }).click();
   await page.getByRole('button', { name: 'Change radius' }).click();
-  const widenedClusters = page.waitForResponse((response) => {
-    const body = response.url().endsWith('/clusters') && response.request().postDataJSON();
-    return body?.area?.radiusKm === 50 && body.zoom < 8;
+  const fittedClusters = page.waitForRequest((request) => {
+    const { area, bbox } = request.postDataJSON() ?? {};
+    return bbox !== undefined && area?.radiusKm === 50 && containsBbox(bbox, getAreaBbox(area));
   });
   await page.getByRole('radio', { name: '50 km' }).click();
-  await widenedClusters;
+  return (await fittedClusters).postDataJSON().bbox;
+}
+
+/** Draws a loop through `from` and `to` on a map that shows `bbox`. */
+async function drawRegionBetween(page: Page, bbox, from, to) {
+  const view = projectBbox(bbox);
+  const scale = page.viewportSize().width / view.width;
+  const [start, end] = [from, to].map(projectCoordinate);
+  await page.getByRole('button', { name: 'Draw', exact: true }).click();
+  await traceLoop(page, {
+    x: ((start.x + end.x) / 2 - view.x) * scale,
+    y: ((start.y + end.y) / 2 - view.y) * scale,
+    radius: (Math.hypot(end.x - start.x, end.y - start.y) / 2) * scale,
+  });
+  await page.mouse.up();
+  await expect(page.getByText('in the drawn region')).toBeVisible();
 }
 
 function openFilters(page: Page) {
@@ -29,14 +49,13 @@ test.beforeEach(async ({ page }) => {
   await expect(page.getByRole('searchbox')).toBeFocused();
 });
 
-test('finds a 40,000 m² GI plot for 24/7 use by a motorway between Kassel and Bad Hersfeld', async ({ page }) => {
+test('finds a 40,000 m² GI plot for 24/7 use by a motorway between Kassel and Bad Hersfeld', async ({
+  page,
+}) => {
   await page.getByRole('radio', { name: 'Parks' }).click();
-  await searchWithin50Km(page, 'Kassel', 'Hessen');
+  const bbox = await searchWithin50Km(page, 'Kassel', 'Hessen');
   await page.getByRole('button', { name: 'Clear area' }).click();
-  await page.getByRole('button', { name: 'Draw' }).click();
-  await traceLoop(page, { x: 213, y: 370, radius: 58 });
-  await page.mouse.up();
-  await expect(page.getByText('in the drawn region')).toBeVisible();
+  await drawRegionBetween(page, bbox, KASSEL, BAD_HERSFELD);
 
   await openFilters(page);
   await selectChips(page, 'Industrial (GI)');
@@ -54,7 +73,9 @@ test('finds a 40,000 m² GI plot for 24/7 use by a motorway between Kassel and B
   }
 });
 
-test('finds a hall of 10,000 m² and 10 m to rent near Leipzig within six months', async ({ page }) => {
+test('finds a hall of 10,000 m² and 10 m to rent near Leipzig within six months', async ({
+  page,
+}) => {
   await page.getByRole('radio', { name: 'Properties' }).click();
   await searchWithin50Km(page, 'Leipzig', 'Sachsen');
 
@@ -68,7 +89,9 @@ test('finds a hall of 10,000 m² and 10 m to rent near Leipzig within six months
     expect(facts.offer).toBe('rent');
     expect(facts.hallAreaM2).toBeGreaterThanOrEqual(10_000);
     expect(facts.ceilingHeightM).toBeGreaterThanOrEqual(10);
-    expect(Date.parse(facts.availableFrom)).toBeLessThan(Date.now() + (MAX_DAYS_IN_SIX_MONTHS + 1) * DAY_MS);
+    expect(Date.parse(facts.availableFrom)).toBeLessThan(
+      Date.now() + (MAX_DAYS_IN_SIX_MONTHS + 1) * DAY_MS,
+    );
   }
 });
 

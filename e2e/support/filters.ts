@@ -23,10 +23,12 @@ export async function showResults(page: Page) {
   const button = page.getByRole('button', { name: /show [1-9][\d,]* results?$/i });
   const [announcedCount] = (await button.innerText()).match(/[\d,]+ results?/);
   const listResponse = page.waitForResponse(
-    (response) => response.url().endsWith('/within') && response.request().postDataJSON()?.page === 1,
+    (response) =>
+      response.url().endsWith('/within') && response.request().postDataJSON()?.page === 1,
   );
   await button.click();
   await expect(page.getByRole('heading', { name: announcedCount, exact: true })).toBeVisible();
+  await expect(page.getByRole('link').first()).toBeInViewport({ ratio: 0.9 });
 
   const { items } = await (await listResponse).json();
   return Promise.all(
