@@ -10,10 +10,10 @@ import { useServices } from '@/shared/services';
 import { spacing } from '@/shared/theme';
 import { SegmentedControl } from '@/shared/ui';
 
-import { useOrderForm } from '../model/useOrderForm';
 import { AreaPreview } from './AreaPreview';
 import { FieldGroup } from './FieldGroup';
 import { NationwidePreview } from './NationwidePreview';
+import { useOrderForm } from '../model/useOrderForm';
 
 type AreaOption = Area['type'] | 'nationwide';
 type AreasByType = Partial<Record<Area['type'], Area>>;

@@ -5,12 +5,12 @@ import { useIsOnline } from '@/shared/api';
 import { defineStyles, spacing } from '@/shared/theme';
 import { NavigationBar, OfflineBanner, Screen, ScreenScrollView } from '@/shared/ui';
 
-import { usePlaceName } from '../api/usePlaceName';
-import { suggestName } from '../model/suggestName';
-import { useOrderFormValues } from '../model/useOrderForm';
 import { AreaField } from './AreaField';
 import { CategoryField, FiltersField, NameField, RadarField, SearchTextField } from './fields';
 import { SaveBar } from './SaveBar';
+import { usePlaceName } from '../api/usePlaceName';
+import { suggestName } from '../model/suggestName';
+import { useOrderFormValues } from '../model/useOrderForm';
 
 export function OrderFormPage(): ReactElement {
   const { t } = useTranslation();

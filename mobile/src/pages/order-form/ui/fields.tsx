@@ -17,9 +17,9 @@ import { MAX_QUERY_LENGTH } from '@/shared/suggestions';
 import { spacing } from '@/shared/theme';
 import { CountBadge, FieldError, Icon, ListRow, RowGroup, SwitchRow, TextField } from '@/shared/ui';
 
+import { FieldGroup } from './FieldGroup';
 import { MAX_NAME_LENGTH } from '../model/formValues';
 import { useOrderForm, useOrderFormValues } from '../model/useOrderForm';
-import { FieldGroup } from './FieldGroup';
 
 export function NameField({ suggestedName }: { suggestedName: string }): ReactElement {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { countNewMatches, useOrders } from '@/entities/search-order';
 import { useUser } from '@/entities/session';
 import { defineStyles, sizes } from '@/shared/theme';
 
-import { TABS } from '../model/tabs';
 import { TabButton } from './TabButton';
+import { TABS } from '../model/tabs';
 
 export function TabBar({
   state,
