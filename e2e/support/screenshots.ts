@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
-import { test } from './test';
+import { findAccessibilityProblems } from './accessibility';
+import { expect, test } from './test';
 import { de } from '../../mobile/src/shared/i18n/de';
 import { en } from '../../mobile/src/shared/i18n/en';
 
@@ -60,6 +61,10 @@ export function defineScreenshots(
               if (!isDragging) await page.mouse.move(0, 0);
               await waitUntilSettled(page);
               await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+              // German has the longest words, so its narrow variants are the hardest cases.
+              if (language === 'de' && viewport.width === 360) {
+                expect.soft(await findAccessibilityProblems(page), name).toEqual([]);
+              }
             }
             await runScenario({ page, t: translations.getFixedT(language), captureScreen });
           });

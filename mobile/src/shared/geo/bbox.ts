@@ -7,7 +7,7 @@ export function getBboxCentre([west, south, east, north]: Bbox): Coordinate {
   return [(west + east) / 2, (south + north) / 2];
 }
 
-export function getEnclosingBbox(coordinates: readonly Coordinate[]): Bbox {
+function getEnclosingBbox(coordinates: readonly Coordinate[]): Bbox {
   const lons = coordinates.map(([lon]) => lon);
   const lats = coordinates.map(([, lat]) => lat);
   return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];

@@ -20,7 +20,7 @@ interface FilledRing {
 }
 
 /** What a polygon encloses by the non-zero winding rule, largest ring first. */
-export type Region = FilledRing[];
+type Region = FilledRing[];
 
 /** A shape that every map library can fill. */
 export interface RegionShape {

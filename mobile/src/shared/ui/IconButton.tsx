@@ -5,7 +5,7 @@ import { type ColorName, defineStyles, radius, shadows, sizes } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export interface IconButtonProps {
+interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;

@@ -13,7 +13,7 @@ import { joinParts } from '@/shared/lib';
 
 import type { ListingPreview } from './listing';
 
-export interface KeyFigure {
+interface KeyFigure {
   value: string;
   caption?: string;
 }

@@ -13,7 +13,7 @@ const INITIAL_TOLERANCE_DEGREES = 0.00045;
 const DECIMAL_COUNT = 5;
 
 export type RegionProblem = 'region_too_small' | 'region_too_large';
-export type StrokeResult = { polygon: Coordinate[] } | { problem: RegionProblem };
+type StrokeResult = { polygon: Coordinate[] } | { problem: RegionProblem };
 
 /** The stroke is simplified as a line, because Turf throws on a degenerate polygon. */
 function simplifyStroke(stroke: Coordinate[], tolerance: number): Coordinate[] {
