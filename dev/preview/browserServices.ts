@@ -1,9 +1,9 @@
 import { getApiUrl } from '@/shared/config';
 import type { LocationResult, Services } from '@/shared/services';
 
-import { createHandoverServices, type HandoverLog } from '../fakes/handovers';
 import { BrowserPager } from './BrowserPager';
 import { browserPush } from './browserPush';
+import { createHandoverServices, type HandoverLog } from '../fakes/handovers';
 import { LeafletMapView } from './map/LeafletMapView';
 
 /** The log lives on `window`, where the console and end-to-end tests can reach it. */

@@ -7,10 +7,10 @@ import { formatDistance } from '@/shared/i18n';
 import { defineStyles, radius, shadows, sizes, spacing } from '@/shared/theme';
 import { Badge, Icon, Skeleton, Text, Touchable } from '@/shared/ui';
 
-import { describeCardFacts, describeDivisibility } from '../model/cardFacts';
 import { CategoryBadge } from './CategoryBadge';
 import { KeyFigureText } from './KeyFigureText';
 import { ListingImage } from './ListingImage';
+import { describeCardFacts, describeDivisibility } from '../model/cardFacts';
 
 const IMAGE_BOX = { width: 112, height: 120, borderRadius: 10 };
 

@@ -3,8 +3,8 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Coordinate, SearchRequest } from '@/shared/api';
 import { fillPolygon, isInsideRegion, measureDistanceKm } from '@/shared/geo';
 
-import { collectListings, countByCategory, mergePages, type ResultSet } from '../model/resultSet';
 import { buildKeyPrefix, LISTING_PAGES_KEY, type ListingPages } from './listingPages';
+import { collectListings, countByCategory, mergePages, type ResultSet } from '../model/resultSet';
 
 interface CacheEntry<Data> {
   data: Data;

@@ -9,10 +9,10 @@ import {
   keepOffline,
 } from '@/shared/api';
 
+import { findCacheEntries } from './cachedResults';
 import { convertToCluster, type ResultSet } from '../model/resultSet';
 import { getFixedArea } from '../model/search';
 import { useSearchCriteria, useSearchStore } from '../model/searchStore';
-import { findCacheEntries } from './cachedResults';
 
 const CLUSTERS_KEY = 'clusters';
 const OFFLINE_VIEW_COUNT = 4;

@@ -3,12 +3,12 @@ import { useMemo, useState } from 'react';
 
 import { type Coordinate, useIsOnline } from '@/shared/api';
 
+import { findLastResults, searchCachedRegion } from './cachedResults';
+import { useListingPages } from './listingPages';
 import { chooseOrigin, type DistanceOrigin } from '../model/origin';
 import { mergePages, type ResultSet } from '../model/resultSet';
 import { MAX_REQUEST_ID_COUNT } from '../model/search';
 import { useSearchCriteria, useSearchStore } from '../model/searchStore';
-import { findLastResults, searchCachedRegion } from './cachedResults';
-import { useListingPages } from './listingPages';
 
 export interface SearchResults {
   /** Undefined while loading, and after a failure that the cache cannot make up for. */

@@ -11,9 +11,9 @@ import { useServices } from '@/shared/services';
 import { defineStyles, radius, shadows, spacing } from '@/shared/theme';
 import { Banner, Button, Icon, Text } from '@/shared/ui';
 
+import { StrokeCanvas } from './StrokeCanvas';
 import { closeStroke, type RegionProblem } from '../model/closeStroke';
 import { isStraightStroke } from '../model/isStraightStroke';
-import { StrokeCanvas } from './StrokeCanvas';
 
 interface DrawOverlayProps {
   /** The size of the map, whose top left corner is that of the screen. */

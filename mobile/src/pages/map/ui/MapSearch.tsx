@@ -26,8 +26,8 @@ import { ListingMap } from '@/widgets/listing-map';
 import { ClusterSheet, ResultSheet } from '@/widgets/result-list';
 import { SEARCH_HEADER_BASE_HEIGHT, SearchHeader } from '@/widgets/search-header';
 
-import { useMapCamera } from '../model/useMapCamera';
 import { MapControls } from './MapControls';
+import { useMapCamera } from '../model/useMapCamera';
 
 export function MapSearch({ size }: { size: Size }): ReactElement {
   const { t } = useTranslation();

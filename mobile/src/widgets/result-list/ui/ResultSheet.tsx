@@ -6,9 +6,9 @@ import type { ResultView, SearchResults } from '@/entities/search';
 import { useServices } from '@/shared/services';
 import { defineStyles, radius, shadows, sheetSpring, sizes } from '@/shared/theme';
 
-import { SPLIT_SHARE, useCollapsedSheetHeight } from '../model/sheetGeometry';
 import { ResultList } from './ResultList';
 import { SheetHeader } from './SheetHeader';
+import { SPLIT_SHARE, useCollapsedSheetHeight } from '../model/sheetGeometry';
 
 /** In the order of the snap points. */
 const VIEWS: readonly ResultView[] = ['map', 'split', 'list'];

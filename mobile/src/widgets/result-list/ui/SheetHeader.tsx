@@ -11,10 +11,10 @@ import {
 import { formatQuantity } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
 import { spacing } from '@/shared/theme';
-import { Button, COMPACT_FONT_SCALE, SheetHandle, Skeleton, Text } from '@/shared/ui';
+import { Button, COMPACT_FONT_SCALE, IconButton, SheetHandle, Skeleton, Text } from '@/shared/ui';
 
-import { useCollapsedSheetHeight } from '../model/sheetGeometry';
 import { SortButton } from './SortButton';
+import { useCollapsedSheetHeight } from '../model/sheetGeometry';
 
 const LINE_PROPS = {
   numberOfLines: 1,
