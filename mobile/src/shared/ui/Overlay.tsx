@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import {
   Keyboard,
@@ -24,14 +25,18 @@ interface OverlayProps {
 }
 
 /** A scrim above the whole app. It is a portal and not a native modal, so toasts stay on top. */
-export function Overlay({ label, onClose, children, style }: OverlayProps): ReactElement {
+export function Overlay({ label, onClose, children, style }: OverlayProps): ReactElement | null {
   const { colors } = useTheme();
-  useBackButton(true, onClose);
+  // A screen that opens above the overlay's own, such as sign-in, must not be covered by it.
+  const isVisible = useIsFocused();
+  useBackButton(isVisible, onClose);
   useEffect(() => {
+    if (!isVisible) return;
     Keyboard.dismiss();
     useOverlayCount.setState((count) => count + 1);
     return () => useOverlayCount.setState((count) => count - 1);
-  }, []);
+  }, [isVisible]);
+  if (!isVisible) return null;
   return (
     <Portal>
       <View

@@ -43,7 +43,7 @@ export function useMapCamera(pageSize: Size, headerHeight: number): MapCameraCon
   const viewportPadding = { top: insets.top + SEARCH_HEADER_BASE_HEIGHT, bottom: 0, horizontal: 0 };
 
   function getPadding(view: ResultView, margin: number = spacing.md): Padding {
-    const splitSheetHeight = (pageSize.height - headerHeight) * SPLIT_SHARE;
+    const splitSheetHeight = pageSize.height * SPLIT_SHARE;
     const coveredHeight = view === 'split' ? splitSheetHeight - collapsedSheetHeight : 0;
     return {
       top: headerHeight + margin - spacing.sm,

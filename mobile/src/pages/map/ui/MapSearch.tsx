@@ -129,7 +129,8 @@ export function MapSearch({ size }: { size: Size }): ReactElement {
         results={results}
         view={view}
         onViewChange={setView}
-        topInset={headerHeight}
+        pageHeight={size.height}
+        headerHeight={headerHeight}
         animatedPosition={sheetPosition}
       />
       {isDrawing && (
@@ -140,7 +141,7 @@ export function MapSearch({ size }: { size: Size }): ReactElement {
           onCancel={() => setIsDrawing(false)}
         />
       )}
-      {listedCluster && isFocused && (
+      {listedCluster && (
         <ClusterSheet
           cluster={listedCluster}
           origin={results.origin.coordinate}

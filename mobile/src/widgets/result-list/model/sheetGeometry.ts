@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 const COLLAPSED_HEIGHT = 80;
 const MAX_COLLAPSED_SCALE = 1.3;
 
-/** The share of the height below the search header that the half-open sheet covers. */
-export const SPLIT_SHARE = 0.54;
+/** The share of the page's height that the half-open sheet covers. */
+export const SPLIT_SHARE = 0.47;
 
 export function useCollapsedSheetHeight(): number {
   const { fontScale } = useWindowDimensions();

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openListing } from '@/entities/listing';
 import {
   collectListings,
   MAX_REQUEST_ID_COUNT,
@@ -36,21 +35,11 @@ export function ClusterSheet({
       : { area: undefined, listingIds };
   const query = useListingPages({ ...criteria, ...selection, origin, sort: 'name' });
 
-  function closeAndOpen(listingId: string): void {
-    onClose();
-    openListing(listingId);
-  }
-
   return (
     <ModalSheet title={t('map.marker.clusterTitle', { count: listingCount })} onClose={onClose}>
       {query.isPending && <SkeletonCards count={2} />}
       {collectListings(query.data?.pages ?? []).map((listing) => (
-        <ResultCard
-          key={listing.id}
-          listing={listing}
-          isNew={newListingIds.includes(listing.id)}
-          onOpen={closeAndOpen}
-        />
+        <ResultCard key={listing.id} listing={listing} isNew={newListingIds.includes(listing.id)} />
       ))}
       {query.isError && (
         <ErrorState isCompact error={query.error} onRetry={() => void query.refetch()} />

@@ -3,7 +3,6 @@ import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ListRenderItemInfo, StyleSheet } from 'react-native';
 
-import { openListing } from '@/entities/listing';
 import {
   type ResultView,
   type SearchResults,
@@ -83,7 +82,7 @@ export function ResultList({ results, view }: ResultListProps): ReactElement {
 
   const renderCard = useCallback(
     ({ item }: ListRenderItemInfo<ListingSummary>) => (
-      <ResultCard listing={item} isNew={newListingIds.includes(item.id)} onOpen={openListing} />
+      <ResultCard listing={item} isNew={newListingIds.includes(item.id)} />
     ),
     [newListingIds],
   );

@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { ResultView, SearchResults } from '@/entities/search';
@@ -17,8 +17,9 @@ interface ResultSheetProps {
   results: SearchResults;
   view: ResultView;
   onViewChange: (view: ResultView) => void;
-  /** The height of the search header, which the fully open sheet reaches. */
-  topInset: number;
+  pageHeight: number;
+  /** The fully open sheet ends below the search header. */
+  headerHeight: number;
   /** Receives the distance of the sheet's top edge from the top of the screen. */
   animatedPosition: SharedValue<number>;
 }
@@ -27,25 +28,33 @@ export function ResultSheet({
   results,
   view,
   onViewChange,
-  topInset,
+  pageHeight,
+  headerHeight,
   animatedPosition,
 }: ResultSheetProps): ReactElement {
   const styles = useStyles();
   const { MapView } = useServices();
   const collapsedHeight = useCollapsedSheetHeight();
   const snapPoints = useMemo(
-    () => [collapsedHeight, `${SPLIT_SHARE * 100}%`, '100%'],
-    [collapsedHeight],
+    () => [collapsedHeight, Math.round(pageHeight * SPLIT_SHARE), pageHeight - headerHeight],
+    [collapsedHeight, headerHeight, pageHeight],
   );
+  // The sheet ignores a new index until its entry animation has ended.
+  const [hasEntered, setHasEntered] = useState(false);
+
+  function handleIndexChange(index: number): void {
+    if (hasEntered) onViewChange(VIEWS[index] ?? view);
+    setHasEntered(true);
+  }
+
   return (
     <BottomSheet
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      index={VIEWS.indexOf(view)}
-      onChange={(index) => onViewChange(VIEWS[index] ?? 'map')}
+      index={hasEntered ? VIEWS.indexOf(view) : 0}
+      onChange={handleIndexChange}
       snapPoints={snapPoints}
-      topInset={topInset}
       animatedPosition={animatedPosition}
       animationConfigs={sheetSpring}
       enableDynamicSizing={false}
