@@ -29,3 +29,7 @@ jest.mock('zustand', () => ({
   ...jest.requireActual('zustand'),
   create: jest.requireActual('./stores').createResettableStore,
 }));
+// Metro bundles this source, while Jest would take a build whose callbacks are not worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

@@ -2,7 +2,6 @@ export { changeFavourite } from './api/changeFavourite';
 export { buildFavouritesQuery } from './api/favouritesQuery';
 export {
   type Favourites,
-  useFavouriteListing,
   useFavouriteListings,
   useFavourites,
   useIsFavourite,

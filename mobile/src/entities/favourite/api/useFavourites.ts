@@ -37,13 +37,9 @@ export function useFavouriteListings(listingIds: readonly string[]): ListingDeta
   return data;
 }
 
-export function useFavouriteListing(listingId: string): ListingDetail | undefined {
-  return useFavouriteListings([listingId])[0];
-}
-
 export function useIsFavourite(listingId: string): boolean {
   const userId = useOwnerId();
-  const isSynced = useFavouriteListing(listingId) !== undefined;
+  const isSynced = useFavouriteListings([listingId]).length > 0;
   const pendingChange = usePendingStore((state) =>
     selectChanges(state, userId).find(({ listing }) => listing.id === listingId),
   );

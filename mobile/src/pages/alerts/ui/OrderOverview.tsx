@@ -1,10 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 
 import { useOrders } from '@/entities/search-order';
 import { describeFailure, useIsOnline } from '@/shared/api';
-import { sizes, useTheme } from '@/shared/theme';
+import { sizes } from '@/shared/theme';
 import {
   Banner,
   EmptyState,
@@ -12,6 +11,7 @@ import {
   IconButton,
   OfflineBanner,
   ScreenScrollView,
+  usePullToRefresh,
 } from '@/shared/ui';
 
 import { OrderLists } from './OrderLists';
@@ -25,16 +25,9 @@ interface OrderOverviewProps {
 
 export function OrderOverview({ userId, onAddOrder }: OrderOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const { data: orders, dataUpdatedAt, error, refetch } = useOrders(userId);
-  // The query also refetches in the background, which must not pull the list down.
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshList(): void {
-    setIsRefreshing(true);
-    void refetch().finally(() => setIsRefreshing(false));
-  }
+  const { refreshControl, startRefresh } = usePullToRefresh(refetch);
 
   if (!orders) {
     return (
@@ -44,17 +37,7 @@ export function OrderOverview({ userId, onAddOrder }: OrderOverviewProps): React
     );
   }
   return (
-    <ScreenScrollView
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.primaryIcon}
-          colors={[colors.primaryIcon]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
-    >
+    <ScreenScrollView refreshControl={refreshControl}>
       {!isOnline && (
         <OfflineBanner dataUpdatedAt={dataUpdatedAt} message={t('orders.list.offlineHint')} />
       )}
@@ -69,7 +52,7 @@ export function OrderOverview({ userId, onAddOrder }: OrderOverviewProps): React
               color="warning"
               iconSize={sizes.iconMedium}
               label={t('common.retry')}
-              onPress={refreshList}
+              onPress={startRefresh}
             />
           }
         />

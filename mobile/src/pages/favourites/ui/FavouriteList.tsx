@@ -1,9 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { RefreshControl, SectionList, View } from 'react-native';
+import { SectionList, View } from 'react-native';
 
 import type { FavouriteEntry, Favourites } from '@/entities/favourite';
 import type { ListingPreview } from '@/entities/listing';
-import { defineStyles, radius, sizes, spacing, useTheme } from '@/shared/theme';
+import { defineStyles, radius, sizes, spacing } from '@/shared/theme';
+import { usePullToRefresh } from '@/shared/ui';
 
 import { FavouriteMenu } from './FavouriteMenu';
 import { FavouriteRow } from './FavouriteRow';
@@ -21,16 +22,10 @@ interface FavouriteListProps {
 
 export function FavouriteList({ favourites, selection }: FavouriteListProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const groups = useMemo(() => groupByCategory(favourites.entries), [favourites.entries]);
   const removeFavourite = useRemoveFavourite();
   const [menuListing, setMenuListing] = useState<ListingPreview | null>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshList(): void {
-    setIsRefreshing(true);
-    void favourites.refetch().finally(() => setIsRefreshing(false));
-  }
+  const { refreshControl } = usePullToRefresh(favourites.refetch);
 
   function renderRow(entry: FavouriteEntry): ReactElement {
     return selection.isActive ? (
@@ -58,15 +53,7 @@ export function FavouriteList({ favourites, selection }: FavouriteListProps): Re
         initialNumToRender={14}
         windowSize={7}
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshList}
-            tintColor={colors.textTertiary}
-            colors={[colors.primaryIcon]}
-            progressBackgroundColor={colors.surfaceRaised}
-          />
-        }
+        refreshControl={refreshControl}
         ListHeaderComponent={
           <ListStatus favourites={favourites} isSelecting={selection.isActive} />
         }

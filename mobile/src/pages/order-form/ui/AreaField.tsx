@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { describeArea, RadiusChips, useSearchStore } from '@/entities/search';
 import type { Area } from '@/shared/api';
 import { useServices } from '@/shared/services';
 import { spacing } from '@/shared/theme';
-import { SegmentedControl } from '@/shared/ui';
+import { ScrollingRow, SegmentedControl } from '@/shared/ui';
 
 import { AreaPreview } from './AreaPreview';
 import { FieldGroup } from './FieldGroup';
@@ -64,18 +64,12 @@ export function AreaField(): ReactElement {
         {!area && <NationwidePreview />}
         {area && hasMap && <AreaPreview area={area} onEdit={() => openAreaEditor(area.type)} />}
         {area?.type === 'radius' && (
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.chipBar}
-            contentContainerStyle={styles.chips}
-          >
+          <ScrollingRow>
             <RadiusChips
               radiusKm={area.radiusKm}
               onChange={(radiusKm) => setArea({ ...area, radiusKm })}
             />
-          </ScrollView>
+          </ScrollingRow>
         )}
       </View>
     </FieldGroup>
@@ -84,6 +78,4 @@ export function AreaField(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.xs },
-  chipBar: { marginHorizontal: -spacing.screenPadding },
-  chips: { paddingHorizontal: spacing.screenPadding, paddingVertical: spacing.xxs },
 });

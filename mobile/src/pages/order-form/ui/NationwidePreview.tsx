@@ -3,16 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
-import { GERMANY_BBOX, GERMANY_OUTLINE, projectBbox, projectCoordinate } from '@/shared/geo';
+import { formatGermanyOutline } from '@/shared/geo';
 import { spacing, useTheme } from '@/shared/theme';
 import { Card, Text } from '@/shared/ui';
 
-const OUTLINE_HEIGHT = 128;
-const FRAME = projectBbox(GERMANY_BBOX);
-const SCALE = OUTLINE_HEIGHT / FRAME.height;
-const OUTLINE_POINTS = GERMANY_OUTLINE.map(projectCoordinate)
-  .map(({ x, y }) => `${(x - FRAME.x) * SCALE},${(y - FRAME.y) * SCALE}`)
-  .join(' ');
+const SIZE = { width: 96, height: 128 };
+const OUTLINE_POINTS = formatGermanyOutline(SIZE);
 
 /** A map this small is unreadable at the scale of the whole country, so an outline replaces it. */
 export function NationwidePreview(): ReactElement {
@@ -20,7 +16,7 @@ export function NationwidePreview(): ReactElement {
   const { colors } = useTheme();
   return (
     <Card style={styles.card}>
-      <Svg width={FRAME.width * SCALE} height={OUTLINE_HEIGHT}>
+      <Svg {...SIZE}>
         <Polygon
           points={OUTLINE_POINTS}
           fill={colors.regionFill}

@@ -8,7 +8,7 @@ import { convertToCriteria, getSingleCategory, runSearch } from '@/features/run-
 import { useIsOnline } from '@/shared/api';
 import { formatQuantity } from '@/shared/i18n';
 import { defineStyles, radius, sizes, spacing } from '@/shared/theme';
-import { Section, Text, Touchable } from '@/shared/ui';
+import { Section, Text, Touchable, ScrollingRow } from '@/shared/ui';
 
 import { describeCategories } from '../model/describeSearch';
 import {
@@ -17,7 +17,6 @@ import {
   REGION_RADIUS_KM,
 } from '../model/logisticsRegions';
 import { RegionPicture } from './RegionPicture';
-import { ScrollingRow } from './ScrollingRow';
 
 interface RegionCardProps {
   region: LogisticsRegion;

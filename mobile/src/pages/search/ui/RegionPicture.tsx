@@ -3,33 +3,14 @@ import { View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';
 
 import type { Coordinate } from '@/shared/api';
-import {
-  GERMANY_BBOX,
-  GERMANY_OUTLINE,
-  type Point,
-  projectBbox,
-  projectCoordinate,
-} from '@/shared/geo';
+import { formatGermanyOutline, projectOntoGermany } from '@/shared/geo';
 import { useTheme } from '@/shared/theme';
 
-const WIDTH = 146;
-const HEIGHT = 100;
-const GERMANY_HEIGHT = 88;
+const SIZE = { width: 146, height: 88 };
+const MARGIN = 6;
+const HEIGHT = SIZE.height + 2 * MARGIN;
 const RING_RADII = [24, 42, 64, 90];
-const GERMANY_RECT = projectBbox(GERMANY_BBOX);
-
-function convertToPicturePoint(coordinate: Coordinate): Point {
-  const { x, y } = projectCoordinate(coordinate);
-  const scale = GERMANY_HEIGHT / GERMANY_RECT.height;
-  return {
-    x: WIDTH / 2 + (x - GERMANY_RECT.x - GERMANY_RECT.width / 2) * scale,
-    y: HEIGHT / 2 + (y - GERMANY_RECT.y - GERMANY_RECT.height / 2) * scale,
-  };
-}
-
-const OUTLINE_POINTS = GERMANY_OUTLINE.map(convertToPicturePoint)
-  .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
-  .join(' ');
+const OUTLINE_POINTS = formatGermanyOutline(SIZE);
 
 interface RegionPictureProps {
   centre: Coordinate;
@@ -39,11 +20,11 @@ interface RegionPictureProps {
 /** Germany's outline, with radar rings around `centre`. */
 export function RegionPicture({ centre, isMuted }: RegionPictureProps): ReactElement {
   const { colors } = useTheme();
-  const { x, y } = convertToPicturePoint(centre);
+  const { x, y } = projectOntoGermany(centre, SIZE);
   const accentColor = isMuted ? colors.borderControl : colors.regionStroke;
   return (
     <View aria-hidden style={{ backgroundColor: colors.surfaceVariant }}>
-      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg width="100%" height={HEIGHT} viewBox={`0 ${-MARGIN} ${SIZE.width} ${HEIGHT}`}>
         <Polygon
           points={OUTLINE_POINTS}
           fill={colors.surface}

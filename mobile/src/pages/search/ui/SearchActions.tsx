@@ -9,9 +9,7 @@ import { convertToCriteria } from '@/features/run-search';
 import { openOrderForm } from '@/features/save-search-order';
 import { useIsOnline } from '@/shared/api';
 import { spacing } from '@/shared/theme';
-import { Button, CountBadge, RemovableChip } from '@/shared/ui';
-
-import { ScrollingRow } from './ScrollingRow';
+import { Button, CountBadge, RemovableChip, ScrollingRow } from '@/shared/ui';
 
 /** The Filters and Save buttons, above chips for the search that they act on. */
 export function SearchActions({ search }: { search: Search }): ReactElement {

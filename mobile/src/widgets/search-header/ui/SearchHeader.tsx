@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeFilters, removeFilter } from '@/entities/filter';
 import { type ResultSet, type ResultView, updateSearch, useSearchStore } from '@/entities/search';
 import { useIsOnline } from '@/shared/api';
 import { defineStyles, sizes, spacing } from '@/shared/theme';
-import { OfflineBanner, RemovableChip } from '@/shared/ui';
+import { OfflineBanner, RemovableChip, ScrollingRow } from '@/shared/ui';
 
 import { CategoryToggles } from './CategoryToggles';
 import { RadiusButton } from './RadiusButton';
@@ -49,12 +49,7 @@ export function SearchHeader({
       <SearchSummaryBar filterCount={activeFilters.length} isFloating={isFloating} />
       {isOnline && <CategoryToggles counts={resultSet?.countsByCategory} isFloating={isFloating} />}
       {isOnline && (scope.type === 'radius' || activeFilters.length > 0) && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.chipRow}
-          contentContainerStyle={styles.chips}
-        >
+        <ScrollingRow>
           {scope.type === 'radius' && <RadiusButton area={scope} view={view} />}
           {activeFilters.map(({ path, label }) => (
             <RemovableChip
@@ -63,7 +58,7 @@ export function SearchHeader({
               onRemove={() => updateSearch({ filters: removeFilter(filters, path) })}
             />
           ))}
-        </ScrollView>
+        </ScrollingRow>
       )}
       {!isOnline || isFromCache ? (
         <OfflineBanner
@@ -92,10 +87,4 @@ const useStyles = defineStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   opaque: { backgroundColor: colors.surface },
-  chipRow: { marginHorizontal: -spacing.screenPadding, marginVertical: -spacing.xxs },
-  chips: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.screenPadding,
-    paddingVertical: spacing.xxs,
-  },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { spacing } from '@/shared/theme';
+import { spacing } from '../theme';
 
 /** A row that scrolls past the screen's padding, from edge to edge. */
 export function ScrollingRow({ children }: { children: ReactNode }): ReactElement {
