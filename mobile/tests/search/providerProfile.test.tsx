@@ -3,12 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { updateSearch, useSearchStore } from '@/entities/search';
+import { insertUser } from '@fakes/api/accounts';
 import { API_URL, respondWithError } from '@fakes/api/responses';
 
 import { apiServer, getRequests } from '../support/apiServer';
 import { renderApp, restartApp } from '../support/renderApp';
 import { renderSignedInApp, submitSignIn, TEST_ACCOUNT } from '../support/session';
-import { insertUser } from '@fakes/api/accounts';
 
 const PAGE_PATH = '/provider-profile';
 const API_PATH = '/account/provider-profile';

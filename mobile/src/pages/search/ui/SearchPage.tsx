@@ -11,10 +11,10 @@ import { CATEGORIES, type Category, type Place, useIsOnline } from '@/shared/api
 import { spacing } from '@/shared/theme';
 import { Screen, ScreenScrollView, TabHeader } from '@/shared/ui';
 
-import { useListingSuggestions } from '../api/useListingSuggestions';
 import { SearchField } from './SearchField';
 import { SearchOverview } from './SearchOverview';
 import { SuggestionList } from './SuggestionList';
+import { useListingSuggestions } from '../api/useListingSuggestions';
 
 export function SearchPage(): ReactElement {
   const { t } = useTranslation();

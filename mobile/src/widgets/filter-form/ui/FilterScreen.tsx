@@ -18,9 +18,9 @@ import {
   ScreenScrollView,
 } from '@/shared/ui';
 
-import { useFilterForm } from '../model/useFilterForm';
 import { CategoryFilters } from './CategoryFilters';
 import { CategoryOverview } from './CategoryOverview';
+import { useFilterForm } from '../model/useFilterForm';
 
 interface FilterScreenProps<InitialCategory> {
   /** Null stands for `criteria.categories`. Only then can the applied category be null too. */

@@ -13,9 +13,9 @@ import { toggleItem } from '@/shared/lib';
 import { spacing } from '@/shared/theme';
 import { Chip, SegmentedControl } from '@/shared/ui';
 
+import { FieldCard } from './FieldCard';
 import { addMonths } from '../model/dates';
 import { useFilterField } from '../model/useFilterField';
-import { FieldCard } from './FieldCard';
 
 const ALL_SEGMENT = 'all';
 

@@ -6,12 +6,12 @@ import { type Bound, formatWithUnit, type InputFilter, type RangeFilter } from '
 import { spacing } from '@/shared/theme';
 import { FieldError } from '@/shared/ui';
 
-import { RANGE_ORDER_ERROR } from '../model/draft';
-import type { NumberEntry } from '../model/numberInput';
-import { type FilterField, useFilterField } from '../model/useFilterField';
 import { FieldCard } from './FieldCard';
 import { NumberInput } from './NumberInput';
 import { StepSlider } from './StepSlider';
+import { RANGE_ORDER_ERROR } from '../model/draft';
+import type { NumberEntry } from '../model/numberInput';
+import { type FilterField, useFilterField } from '../model/useFilterField';
 
 interface InputCardProps {
   definition: RangeFilter | InputFilter;

@@ -6,9 +6,9 @@ import type { StepperFilter, SwitchFilter } from '@/entities/filter';
 import { defineStyles, radius, sizes, spacing } from '@/shared/theme';
 import { Icon, IconButton, SwitchRow, Text } from '@/shared/ui';
 
+import { LimitText } from './LimitText';
 import { findNearestStopIndex, listStops } from '../model/steps';
 import { useFilterField } from '../model/useFilterField';
-import { LimitText } from './LimitText';
 
 export function SwitchField({ definition }: { definition: SwitchFilter }): ReactElement {
   const { t } = useTranslation();

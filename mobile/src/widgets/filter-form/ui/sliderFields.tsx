@@ -7,10 +7,10 @@ import { POI_ICONS } from '@/entities/listing';
 import { spacing } from '@/shared/theme';
 import { SwitchRow } from '@/shared/ui';
 
-import { useFilterField } from '../model/useFilterField';
 import { FieldCard } from './FieldCard';
 import { LimitText } from './LimitText';
 import { StepSlider } from './StepSlider';
+import { useFilterField } from '../model/useFilterField';
 
 export function SliderField({ definition }: { definition: SliderFilter }): ReactElement {
   const { t } = useTranslation();
