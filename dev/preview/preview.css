@@ -47,3 +47,9 @@ body {
 .leaflet-map-pane .leaflet-marker-icon svg {
   z-index: auto;
 }
+
+/* On a phone, a screen keeps its size and scroll position while another one covers it. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

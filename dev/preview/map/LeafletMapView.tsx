@@ -60,7 +60,7 @@ export function LeafletMapView({
     const container = containerRef.current;
     if (!container) return;
     let createdMap: LeafletMap | undefined;
-    // A screen in the background has no size, and Leaflet cannot fit bounds into that.
+    // Leaflet cannot fit bounds before its container has a size.
     const observer = new ResizeObserver(() => {
       if (container.clientWidth === 0) return;
       if (createdMap) return void createdMap.invalidateSize();

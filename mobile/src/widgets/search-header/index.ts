@@ -1,1 +1,1 @@
-export { SEARCH_HEADER_BASE_HEIGHT, SearchHeader } from './ui/SearchHeader';
+export { SearchHeader, useMinHeaderHeight } from './ui/SearchHeader';

@@ -1,6 +1,5 @@
 import { type RefObject, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { type ClusterView, type ResultView, updateSearch, useSearchStore } from '@/entities/search';
@@ -15,9 +14,9 @@ import {
   type Size,
 } from '@/shared/geo';
 import type { MapCamera } from '@/shared/services';
-import { durationsMs, spacing } from '@/shared/theme';
+import { durationsMs, sizes, spacing } from '@/shared/theme';
 import { SPLIT_SHARE, useCollapsedSheetHeight } from '@/widgets/result-list';
-import { SEARCH_HEADER_BASE_HEIGHT } from '@/widgets/search-header';
+import { useMinHeaderHeight } from '@/widgets/search-header';
 
 const VIEWPORT_DEBOUNCE_MS = 200;
 
@@ -34,19 +33,20 @@ interface MapCameraControl {
 }
 
 export function useMapCamera(pageSize: Size, headerHeight: number): MapCameraControl {
-  const insets = useSafeAreaInsets();
+  const minHeaderHeight = useMinHeaderHeight();
   const isMotionReduced = useReducedMotion();
   const collapsedSheetHeight = useCollapsedSheetHeight();
   const cameraRef = useRef<MapCamera>(null);
   const [clusterView, setClusterView] = useState<ClusterView | null>(null);
   const mapSize = { width: pageSize.width, height: pageSize.height - collapsedSheetHeight };
-  const viewportPadding = { top: insets.top + SEARCH_HEADER_BASE_HEIGHT, bottom: 0, horizontal: 0 };
+  const viewportPadding = { top: minHeaderHeight, bottom: 0, horizontal: 0 };
 
   function getPadding(view: ResultView, margin: number = spacing.md): Padding {
     const splitSheetHeight = pageSize.height * SPLIT_SHARE;
     const coveredHeight = view === 'split' ? splitSheetHeight - collapsedSheetHeight : 0;
-    return {
-      top: headerHeight + margin - spacing.sm,
+        // Leaves room for a row of chips, which a later filter would put over the fitted area.
+    const top = Math.max(headerHeight - spacing.sm, minHeaderHeight + sizes.chip);
+    return { top: top + margin,,
       bottom: coveredHeight + margin,
       horizontal: margin,
     };

@@ -12,8 +12,7 @@ export function MapPage(): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A detached screen reports no size.
-    if (layout.height > 0) setSize({ width: layout.width, height: layout.height });
+    setSize({ width: layout.width, height: layout.height });
   }
 
   return (

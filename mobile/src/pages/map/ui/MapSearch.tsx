@@ -24,7 +24,7 @@ import { durationsMs, spacing } from '@/shared/theme';
 import { Banner } from '@/shared/ui';
 import { ListingMap } from '@/widgets/listing-map';
 import { ClusterSheet, ResultSheet } from '@/widgets/result-list';
-import { SEARCH_HEADER_BASE_HEIGHT, SearchHeader } from '@/widgets/search-header';
+import { SearchHeader, useMinHeaderHeight } from '@/widgets/search-header';
 
 import { MapControls } from './MapControls';
 import { useMapCamera } from '../model/useMapCamera';
@@ -35,7 +35,8 @@ export function MapSearch({ size }: { size: Size }): ReactElement {
   const isFocused = useIsFocused();
   const [chosenView, setView] = useState<ResultView>('map');
   const view = hasMap ? chosenView : 'list';
-  const [headerHeight, setHeaderHeight] = useState(SEARCH_HEADER_BASE_HEIGHT);
+  const minHeaderHeight = useMinHeaderHeight();
+  const [headerHeight, setHeaderHeight] = useState(minHeaderHeight);
   const [isDrawing, setIsDrawing] = useState(false);
   const [listedCluster, setListedCluster] = useState<Cluster | null>(null);
   const { cameraRef, mapSize, initialBounds, clusterView, handleBoundsChange, showBbox } =
@@ -110,11 +111,7 @@ export function MapSearch({ size }: { size: Size }): ReactElement {
         />
       )}
       {!isDrawing && (
-        <SearchHeader
-          view={view}
-          resultSet={results.resultSet}
-          onHeightChange={(height) => height > 0 && setHeaderHeight(height)}
-        >
+        <SearchHeader view={view} resultSet={results.resultSet} onHeightChange={setHeaderHeight}>
           {view === 'map' && <LocationBanner />}
           {!hasMap && (
             <Banner
@@ -130,6 +127,7 @@ export function MapSearch({ size }: { size: Size }): ReactElement {
         view={view}
         onViewChange={setView}
         pageHeight={size.height}
+        listTop={minHeaderHeight}
         headerHeight={headerHeight}
         animatedPosition={sheetPosition}
       />

@@ -10,13 +10,13 @@ import { formatQuantity } from '@/shared/i18n';
 import { defineStyles, radius, sizes, spacing } from '@/shared/theme';
 import { Section, Text, Touchable, ScrollingRow } from '@/shared/ui';
 
+import { RegionPicture } from './RegionPicture';
 import { describeCategories } from '../model/describeSearch';
 import {
   LOGISTICS_REGIONS,
   type LogisticsRegion,
   REGION_RADIUS_KM,
 } from '../model/logisticsRegions';
-import { RegionPicture } from './RegionPicture';
 
 interface RegionCardProps {
   region: LogisticsRegion;

@@ -1,10 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { ResultView, SearchResults } from '@/entities/search';
 import { useServices } from '@/shared/services';
-import { defineStyles, radius, shadows, sheetSpring, sizes } from '@/shared/theme';
+import { defineStyles, radius, shadows, sheetSpring } from '@/shared/theme';
 
 import { ResultList } from './ResultList';
 import { SheetHeader } from './SheetHeader';
@@ -18,7 +19,9 @@ interface ResultSheetProps {
   view: ResultView;
   onViewChange: (view: ResultView) => void;
   pageHeight: number;
-  /** The fully open sheet ends below the search header. */
+  /** The top edge of the fully open sheet. It is constant, and so are the snap points. */
+  listTop: number;
+  /** Chips and banners make the header reach below `listTop`. */
   headerHeight: number;
   /** Receives the distance of the sheet's top edge from the top of the screen. */
   animatedPosition: SharedValue<number>;
@@ -29,6 +32,7 @@ export function ResultSheet({
   view,
   onViewChange,
   pageHeight,
+  listTop,
   headerHeight,
   animatedPosition,
 }: ResultSheetProps): ReactElement {
@@ -36,8 +40,8 @@ export function ResultSheet({
   const { MapView } = useServices();
   const collapsedHeight = useCollapsedSheetHeight();
   const snapPoints = useMemo(
-    () => [collapsedHeight, Math.round(pageHeight * SPLIT_SHARE), pageHeight - headerHeight],
-    [collapsedHeight, headerHeight, pageHeight],
+    () => [collapsedHeight, Math.round(pageHeight * SPLIT_SHARE), pageHeight - listTop],
+    [collapsedHeight, listTop, pageHeight],
   );
   // The sheet ignores a new index until its entry animation has ended.
   const [hasEntered, setHasEntered] = useState(false);
@@ -64,6 +68,7 @@ export function ResultSheet({
       backgroundComponent={null}
       style={view === 'list' ? styles.list : styles.sheet}
     >
+      {view === 'list' && <View style={{ height: Math.max(headerHeight - listTop, 0) }} />}
       <SheetHeader results={results} view={view} onViewChange={onViewChange} />
       <ResultList results={results} view={view} />
     </BottomSheet>
@@ -78,8 +83,6 @@ const useStyles = defineStyles(({ colors }) => ({
     boxShadow: shadows.sheet,
   },
   list: {
-    borderTopWidth: sizes.borderWidth,
-    borderTopColor: colors.border,
     backgroundColor: colors.background,
   },
 }));

@@ -13,8 +13,10 @@ import { CategoryToggles } from './CategoryToggles';
 import { RadiusButton } from './RadiusButton';
 import { SearchSummaryBar } from './SearchSummaryBar';
 
-/** The height of the search bar and the category toggles, below the status bar. */
-export const SEARCH_HEADER_BASE_HEIGHT = 2 * (spacing.xs + sizes.searchBar);
+/** Returns the height of the status bar, the search bar and the category toggles together. */
+export function useMinHeaderHeight(): number {
+  return useSafeAreaInsets().top + 2 * (spacing.xs + sizes.searchBar);
+}
 
 interface SearchHeaderProps {
   view: ResultView;
@@ -78,6 +80,7 @@ export function SearchHeader({
 const useStyles = defineStyles(({ colors }) => ({
   header: {
     position: 'absolute',
+    zIndex: 1,
     top: 0,
     left: 0,
     right: 0,
@@ -86,5 +89,5 @@ const useStyles = defineStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  opaque: { backgroundColor: colors.surface },
+  opaque: { backgroundColor: colors.surface, boxShadow: `0 1px 0 ${colors.border}` },
 }));
