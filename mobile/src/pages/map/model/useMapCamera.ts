@@ -44,12 +44,9 @@ export function useMapCamera(pageSize: Size, headerHeight: number): MapCameraCon
   function getPadding(view: ResultView, margin: number = spacing.md): Padding {
     const splitSheetHeight = pageSize.height * SPLIT_SHARE;
     const coveredHeight = view === 'split' ? splitSheetHeight - collapsedSheetHeight : 0;
-        // Leaves room for a row of chips, which a later filter would put over the fitted area.
+    // Leaves room for a row of chips, which a later filter would put over the fitted area.
     const top = Math.max(headerHeight - spacing.sm, minHeaderHeight + sizes.chip);
-    return { top: top + margin,,
-      bottom: coveredHeight + margin,
-      horizontal: margin,
-    };
+    return { top: top + margin, bottom: coveredHeight + margin, horizontal: margin };
   }
 
   const [initialBounds] = useState(() => {
