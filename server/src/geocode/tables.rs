@@ -28,6 +28,7 @@ pub struct Entry {
 struct PlaceRow {
     name: String,
     alternate_name: Option<String>,
+    kind: String,
     municipality: String,
     municipality_key: String,
     district: String,
@@ -35,6 +36,16 @@ struct PlaceRow {
     lat: f64,
     lon: f64,
     ranking_population: u32,
+}
+
+impl PlaceRow {
+    /// A part of a town counts a tenth, so that "Ham" suggests Hamm before Hamburg-Nord.
+    fn compute_rank_weight(&self) -> u32 {
+        match self.kind.as_str() {
+            "municipality" => self.ranking_population,
+            _ => self.ranking_population / 10,
+        }
+    }
 }
 
 #[derive(Deserialize)]
@@ -47,7 +58,7 @@ struct PostcodeRow {
     lon: f64,
 }
 
-/// Returns the places by descending population, then the postcode areas in the table's order.
+/// Returns the places by descending rank weight, then the postcode areas in the table's order.
 pub fn read_entries() -> anyhow::Result<Vec<Entry>> {
     let place_rows: Vec<PlaceRow> = read_table(PLACES_CSV)?;
     let districts_by_key = place_rows
@@ -66,7 +77,7 @@ pub fn read_entries() -> anyhow::Result<Vec<Entry>> {
 
     let place_entries = place_rows
         .into_iter()
-        .sorted_by_key(|row| Reverse(row.ranking_population))
+        .sorted_by_key(|row| Reverse(row.compute_rank_weight()))
         // A user could not tell two such suggestions apart.
         .unique_by(|row| (row.name.clone(), row.district.clone()))
         .map(build_place_entry);

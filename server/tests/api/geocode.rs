@@ -197,3 +197,10 @@ fn returns_nothing_for_text_that_names_no_place() {
         assert!(find_places(text).is_empty(), "text {text:?}");
     }
 }
+
+#[test]
+fn ranks_a_city_above_the_districts_of_a_larger_one() {
+    let names = find_places("Ham").into_iter().map(|place| place.name);
+
+    assert_eq!(names.take(2).collect_vec(), ["Hamburg", "Hamm"]);
+}
