@@ -14,6 +14,11 @@ use lagepunkt_server::router::build_router;
 use lagepunkt_server::startup::{init_logging, run_server};
 use lagepunkt_server::state::{Services, build_state};
 
+/// Runs with the one arena that `.cargo/config.toml` sets. With an arena per thread, as in glibc,
+/// every thread that has built a search index keeps that much memory after the index is replaced.
+#[global_allocator]
+static ALLOCATOR: tikv_jemallocator::Jemalloc = tikv_jemallocator::Jemalloc;
+
 #[derive(Parser)]
 #[command(version, about)]
 enum Command {
