@@ -10,7 +10,7 @@ import { formatWithUnit, type Unit } from './units';
 
 const MAX_NAMED_OPTION_COUNT = 2;
 
-export interface FilterChip {
+interface FilterChip {
   path: string;
   label: string;
 }
