@@ -19,6 +19,8 @@ import { SPLIT_SHARE, useCollapsedSheetHeight } from '@/widgets/result-list';
 import { useMinHeaderHeight } from '@/widgets/search-header';
 
 const VIEWPORT_DEBOUNCE_MS = 200;
+/** Clusters split a little before each whole zoom level, where their cells are at their largest. */
+const CLUSTER_ZOOM_OFFSET = 0.2;
 
 interface MapCameraControl {
   cameraRef: RefObject<MapCamera | null>;
@@ -41,7 +43,7 @@ export function useMapCamera(pageSize: Size, headerHeight: number): MapCameraCon
   const mapSize = { width: pageSize.width, height: pageSize.height - collapsedSheetHeight };
   const viewportPadding = { top: minHeaderHeight, bottom: 0, horizontal: 0 };
 
-  function getPadding(view: ResultView, margin: number = spacing.md): Padding {
+  function getPadding(view: ResultView, margin: number = spacing.xs): Padding {
     const splitSheetHeight = pageSize.height * SPLIT_SHARE;
     const coveredHeight = view === 'split' ? splitSheetHeight - collapsedSheetHeight : 0;
     // Leaves room for a row of chips, which a later filter would put over the fitted area.
@@ -58,7 +60,8 @@ export function useMapCamera(pageSize: Size, headerHeight: number): MapCameraCon
 
   const handleBoundsChange = useDebouncedCallback((bounds: Bbox) => {
     const bbox = normalizeBbox(bounds);
-    setClusterView({ bbox, zoom: Math.max(0, Math.floor(calculateZoom(bbox, mapSize.width))) });
+    const zoom = Math.floor(calculateZoom(bbox, mapSize.width) + CLUSTER_ZOOM_OFFSET);
+    setClusterView({ bbox, zoom: Math.max(0, zoom) });
     updateSearch({ viewport: cropBounds(bbox, mapSize, viewportPadding) });
   }, VIEWPORT_DEBOUNCE_MS);
 
