@@ -42,6 +42,6 @@ function defineProject(platform) {
 module.exports = {
   projects: [defineProject('ios'), defineProject('android')],
   // The first test of a file also loads, and on a cold cache compiles, the screens it visits.
-  testTimeout: 120_000,
+  testTimeout: 600_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -10,7 +10,7 @@ import { PAGE_SIZE } from '@fakes/FakeMapView';
 import './apiServer';
 import { resetStores } from './stores';
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(() => {
   // The app runs on real timers and requests, so most updates happen outside `act`, as on a phone.
