@@ -43,5 +43,6 @@ module.exports = {
   projects: [defineProject('ios'), defineProject('android')],
   // The first test of a file also loads, and on a cold cache compiles, the screens it visits.
   testTimeout: 600_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
 };
