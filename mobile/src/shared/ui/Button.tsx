@@ -95,6 +95,8 @@ const useStyles = defineStyles(({ colors }) => ({
     minHeight: 48,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
+    borderWidth: sizes.borderWidth,
+    borderColor: colors.borderRaised,
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.floating,
   },

@@ -49,6 +49,11 @@ const useStyles = defineStyles(({ colors }) => ({
   },
   plain: {},
   tonal: { backgroundColor: colors.surfaceVariant },
-  floating: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.floating },
+  floating: {
+    borderWidth: sizes.borderWidth,
+    borderColor: colors.borderRaised,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: shadows.floating,
+  },
   hero: { backgroundColor: colors.heroVariant },
 }));

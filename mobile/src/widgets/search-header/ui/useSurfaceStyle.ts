@@ -11,7 +11,7 @@ export function useSurfaceStyle(isFloating: boolean): ViewStyle {
 const useStyles = defineStyles(({ colors }) => ({
   floating: {
     borderWidth: sizes.borderWidth,
-    borderColor: colors.surfaceRaised,
+    borderColor: colors.borderRaised,
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.floating,
   },
