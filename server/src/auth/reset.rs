@@ -1,4 +1,5 @@
-//! Password reset by a mailed link, whose token is stored hashed, expires and works once.
+//! Password reset by a mailed link, whose token expires and works once. Once the mail has left the
+//! outbox, the database holds only the token's hash.
 
 use askama::Template;
 use chrono::{DateTime, TimeDelta, Utc};
@@ -49,7 +50,14 @@ pub async fn enqueue_reset_mail(state: &AppState, email: &EmailAddress) -> ApiRe
     if insertion.rows_affected() > 0 {
         let user = get_user(&mut *transaction, stored.user_id).await?;
         let mail = compose_reset_mail(&state.config.public_url, user, &token)?;
-        enqueue_mail(&mut transaction, &mail, Some(stored.user_id), now).await?;
+        enqueue_mail(
+            &mut transaction,
+            &mail,
+            Some(stored.user_id),
+            now,
+            TOKEN_LIFETIME,
+        )
+        .await?;
     }
     Ok(transaction.commit().await?)
 }

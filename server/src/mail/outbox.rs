@@ -13,26 +13,27 @@ const POLL_INTERVAL: Duration = Duration::from_secs(1);
 /// Covers a whole attempt. lettre's own timeout covers only connecting.
 const ATTEMPT_TIMEOUT: Duration = Duration::from_secs(20);
 /// Above `ATTEMPT_TIMEOUT`, so that no second process claims a mail while it is being sent.
-const RETRY_DELAY: TimeDelta = TimeDelta::seconds(30);
-const MAX_MAIL_AGE: TimeDelta = TimeDelta::days(3);
+const MIN_RETRY_DELAY: TimeDelta = TimeDelta::seconds(30);
 
-/// Queues `mail`. Deleting the account of `user_id` removes it from the queue.
+/// Queues `mail` for at most `lifetime`. Deleting the account of `user_id` removes it from the queue.
 pub async fn enqueue_mail(
     transaction: &mut PgConnection,
     mail: &Mail,
     user_id: Option<Uuid>,
     now: DateTime<Utc>,
+    lifetime: TimeDelta,
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO mail_outbox
-             (user_id, recipient, reply_to, subject, text, created_at, next_attempt_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $6)",
+             (user_id, recipient, reply_to, subject, text, created_at, next_attempt_at, expires_at)
+         VALUES ($1, $2, $3, $4, $5, $6, $6, $7)",
         user_id,
         mail.to,
         mail.reply_to,
         mail.subject,
         mail.text,
-        now
+        now,
+        now + lifetime
     )
     .execute(transaction)
     .await?;
@@ -54,17 +55,18 @@ pub async fn deliver_due_mails(state: &AppState) -> anyhow::Result<()> {
     Ok(())
 }
 
-/// Returns whether a mail was due. First attempts take priority over retries.
+/// Returns whether a mail was due. First attempts take priority over retries, whose delay grows
+/// to a tenth of the mail's age.
 async fn deliver_next_mail(state: &AppState) -> anyhow::Result<bool> {
     let now = state.clock.now();
     let claimed_row = sqlx::query!(
-        "UPDATE mail_outbox SET next_attempt_at = $2
-         WHERE id = (SELECT id FROM mail_outbox WHERE next_attempt_at <= $1
+        "UPDATE mail_outbox SET next_attempt_at = greatest($2, $1::timestamptz + ($1 - created_at) / 10)
+         WHERE id = (SELECT id FROM mail_outbox WHERE next_attempt_at <= $1 AND expires_at > $1
                      ORDER BY next_attempt_at > created_at, next_attempt_at, id
                      LIMIT 1 FOR UPDATE SKIP LOCKED)
          RETURNING id, recipient, reply_to, subject, text",
         now,
-        now + RETRY_DELAY
+        now + MIN_RETRY_DELAY
     )
     .fetch_optional(&state.pool)
     .await?;
@@ -86,13 +88,10 @@ async fn deliver_next_mail(state: &AppState) -> anyhow::Result<bool> {
 }
 
 pub async fn delete_expired_mails(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {
-    let mail_count = sqlx::query!(
-        "DELETE FROM mail_outbox WHERE created_at <= $1",
-        now - MAX_MAIL_AGE
-    )
-    .execute(pool)
-    .await?
-    .rows_affected();
+    let mail_count = sqlx::query!("DELETE FROM mail_outbox WHERE expires_at <= $1", now)
+        .execute(pool)
+        .await?
+        .rows_affected();
     if mail_count > 0 {
         tracing::error!(mail_count, "discarded undeliverable mails");
     }

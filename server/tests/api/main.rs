@@ -9,6 +9,7 @@ mod contract;
 mod faults;
 mod geocode;
 mod import;
+mod migrations;
 mod orders;
 mod search;
 mod support;

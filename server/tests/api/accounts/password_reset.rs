@@ -134,3 +134,13 @@ async fn database_keeps_only_the_hash_of_a_mailed_token(pool: PgPool) {
     assert!(is_hashed);
     assert!(find_tables_containing(&pool, &token).await.is_empty());
 }
+
+#[sqlx::test]
+async fn sends_no_mail_after_its_token_has_expired(pool: PgPool) {
+    let (app, _) = TestApp::start_with_user(&pool).await;
+    app.request_reset(EMAIL).await;
+
+    app.set_time("2027-01-11T10:00:00Z");
+
+    assert!(app.deliver_mails().await.is_empty());
+}

@@ -65,13 +65,31 @@ async fn mail_arrives_unchanged(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn mail_goes_out_once_smtp_is_back(pool: PgPool) {
+async fn retries_mail_after_smtp_recovers(pool: PgPool) {
     let (app, smtp_server) = start_after_outage(&pool).await;
 
     app.set_time(RETRY_TIME);
     app.deliver_mails().await;
 
     assert_eq!(smtp_server.list_messages().len(), 1);
+}
+
+#[sqlx::test]
+async fn retry_delay_grows_to_a_tenth_of_the_mail_age(pool: PgPool) {
+    let (app, smtp_server) = start_with_queued_mail(&pool).await;
+    smtp_server.set_available(false);
+    app.set_time("2027-01-11T19:00:00Z");
+    deliver_due_mails(&app.state).await.unwrap_err();
+    smtp_server.set_available(true);
+
+    let mut message_counts = Vec::new();
+    for time in ["2027-01-11T19:59:00Z", "2027-01-11T20:00:00Z"] {
+        app.set_time(time);
+        app.deliver_mails().await;
+        message_counts.push(smtp_server.list_messages().len());
+    }
+
+    assert_eq!(message_counts, [0, 1]);
 }
 
 #[sqlx::test]
