@@ -37,27 +37,40 @@ impl Config {
         );
         Ok(Self {
             jwt_secret,
-            public_url: parse_public_url(environment)?,
+            public_url: environment.parse_required::<Origin>("PUBLIC_URL")?.0,
             operator_email: environment.parse_required("OPERATOR_EMAIL")?,
             bind_address: environment
                 .parse_optional("BIND_ADDRESS")?
                 .unwrap_or(DEFAULT_BIND_ADDRESS.into()),
             media_directory: environment.parse_directory("MEDIA_DIRECTORY")?,
             legal_directory: environment.parse_directory("LEGAL_DIRECTORY")?,
-            cors_origins: environment.parse_list("CORS_ORIGINS")?,
+            cors_origins: parse_cors_origins(environment)?,
             trusted_proxies: environment.parse_list("TRUSTED_PROXIES")?,
         })
     }
 }
 
-fn parse_public_url(environment: &Environment) -> anyhow::Result<Url> {
-    let url: Url = environment.parse_required("PUBLIC_URL")?;
-    let is_origin = url.as_str() == url.origin().ascii_serialization() + "/";
-    ensure!(
-        is_origin && matches!(url.scheme(), "http" | "https"),
-        "PUBLIC_URL is invalid: expected an origin without a path, such as https://example.com"
-    );
-    Ok(url)
+/// An http(s) URL without a path.
+struct Origin(Url);
+
+impl FromStr for Origin {
+    type Err = anyhow::Error;
+
+    fn from_str(text: &str) -> anyhow::Result<Self> {
+        let url = Url::parse(text).ok().filter(|url| {
+            matches!(url.scheme(), "http" | "https")
+                && url.as_str() == url.origin().ascii_serialization() + "/"
+        });
+        url.map(Self)
+            .context("expected an origin without a path, such as https://example.com")
+    }
+}
+
+fn parse_cors_origins(environment: &Environment) -> anyhow::Result<Vec<HeaderValue>> {
+    let origins = environment.parse_list("CORS_ORIGINS")?.into_iter();
+    origins
+        .map(|Origin(url)| Ok(url.origin().ascii_serialization().parse()?))
+        .collect()
 }
 
 /// Environment variables by name. An empty variable counts as unset, and a later one wins.

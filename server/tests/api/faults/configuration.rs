@@ -17,6 +17,7 @@ fn error_names_the_variable() {
         ("JWT_SECRET", "a-secret-of-only-31-bytes-12345"),
         ("PUBLIC_URL", "localhost:8080"),
         ("PUBLIC_URL", "https://example.com/lagepunkt"),
+        ("CORS_ORIGINS", "*"),
         ("OPERATOR_EMAIL", "operator"),
         ("BIND_ADDRESS", "8080"),
         ("LEGAL_DIRECTORY", "missing-directory"),
@@ -31,6 +32,15 @@ fn error_names_the_variable() {
 
         assert!(error.to_string().starts_with(name), "{name}: {error}");
     }
+}
+
+#[test]
+fn removes_the_trailing_slash_of_a_cors_origin() {
+    let environment = build_environment("CORS_ORIGINS", "https://app.example.com/");
+
+    let config = Config::from_environment(&environment).unwrap();
+
+    assert_eq!(config.cors_origins, ["https://app.example.com"]);
 }
 
 #[tokio::test]
