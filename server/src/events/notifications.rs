@@ -3,7 +3,7 @@ use std::time::Duration;
 
 use anyhow::Context;
 use serde::Deserialize;
-use sqlx::postgres::PgListener;
+use sqlx::postgres::{PgListener, PgPoolOptions};
 use sqlx::types::Json;
 use sqlx::{Executor, PgExecutor};
 use tokio::time::{sleep, timeout};
@@ -75,7 +75,13 @@ pub struct EventListener {
 impl EventListener {
     /// Starts listening, then makes all clients refetch what changed while nothing listened.
     pub async fn connect(state: AppState) -> anyhow::Result<Self> {
-        let mut connection = PgListener::connect_with(&state.pool).await?;
+        // A dropped `PgListener` runs UNLISTEN without a timeout, which on a frozen connection
+        // would occupy a slot of the shared pool.
+        let pool = PgPoolOptions::new()
+            .max_connections(1)
+            .acquire_timeout(QUERY_TIMEOUT)
+            .connect_lazy_with((*state.pool.connect_options()).clone());
+        let mut connection = PgListener::connect_with(&pool).await?;
         connection.eager_reconnect(false);
         timeout(QUERY_TIMEOUT, connection.listen(CHANNEL)).await??;
         state.event_hub.send_to_all(SocketCommand::Resynchronise);
