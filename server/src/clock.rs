@@ -1,6 +1,7 @@
 use std::sync::Arc;
 
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
+use chrono_tz::Europe::Berlin;
 
 /// The source of the current time. Tests hand in their own.
 #[derive(Clone)]
@@ -18,4 +19,8 @@ impl Clock {
     pub fn now(&self) -> DateTime<Utc> {
         (self.0)()
     }
+}
+
+pub fn convert_to_berlin_date(time: DateTime<Utc>) -> NaiveDate {
+    time.with_timezone(&Berlin).date_naive()
 }

@@ -3,8 +3,7 @@
 use std::path::Path;
 
 use anyhow::{Context, ensure};
-use chrono_tz::Europe::Berlin;
-use itertools::Itertools;
+use rayon::prelude::*;
 use serde_json::json;
 use sqlx::{PgConnection, PgPool};
 
@@ -16,6 +15,7 @@ use super::merge::{ValueChange, apply_changes, build_default_record, find_change
 use super::sheet::{Row, read_sheet};
 use super::{ImportOptions, ListingImportSummary, Record, queries};
 use crate::catalogue::ListingStatus;
+use crate::clock::convert_to_berlin_date;
 
 /// Bounds the size of one statement, and the number of records in memory.
 const BATCH_ROW_COUNT: usize = 2_000;
@@ -88,9 +88,22 @@ impl ListingImporter<'_> {
             ids.push(self.diagnostics.check_result(id).unwrap_or_default());
         }
         let mut stored_records = queries::load_listing_records(connection, &ids).await?;
-        let changed_records = std::iter::zip(rows, &ids)
-            .filter_map(|(row, id)| self.merge_row(row, id, stored_records.remove(id)))
-            .collect_vec();
+        let today = convert_to_berlin_date(self.options.now);
+        let default_record = build_default_record();
+        let comparisons: Vec<_> = (rows, &ids)
+            .into_par_iter()
+            .map(|(row, id)| {
+                let record = stored_records.get(id).unwrap_or(&default_record);
+                find_changes(self.header, row, record, today)
+            })
+            .collect();
+        let mut changed_records = Vec::new();
+        for (id, (changes, errors)) in ids.iter().zip(comparisons) {
+            for error in errors {
+                self.diagnostics.add_error(error);
+            }
+            changed_records.extend(self.merge_changes(id, stored_records.remove(id), changes));
+        }
 
         // Even a statement without rows would make every server process rebuild its index.
         if changed_records.is_empty() || self.diagnostics.has_errors() {
@@ -114,17 +127,19 @@ impl ListingImporter<'_> {
         Ok(id.to_owned())
     }
 
-    /// Returns the record to write, or `None` if the row changes nothing.
-    fn merge_row(&mut self, row: &Row, id: &str, stored_record: Option<Record>) -> Option<Record> {
-        let is_new = stored_record.is_none();
-        let record = stored_record.unwrap_or_else(build_default_record);
-        let today = self.options.now.with_timezone(&Berlin).date_naive();
-        let changes = find_changes(self.header, row, &record, today, &mut self.diagnostics);
-        if is_new {
-            self.summary.added_count += 1;
-        } else {
+    /// Returns the record to write, or `None` without `changes`.
+    fn merge_changes(
+        &mut self,
+        id: &str,
+        stored_record: Option<Record>,
+        changes: Vec<ValueChange>,
+    ) -> Option<Record> {
+        if stored_record.is_some() {
             self.summary.count_stored_listing(id, &changes);
+        } else {
+            self.summary.added_count += 1;
         }
+        let record = stored_record.unwrap_or_else(build_default_record);
         (!changes.is_empty()).then(|| apply_changes(record, changes))
     }
 

@@ -6,7 +6,7 @@ use serde_json::{Value, json};
 
 use super::Record;
 use super::columns::{Column, LISTING_SCHEMA};
-use super::errors::{CellError, Diagnostics};
+use super::errors::CellError;
 use super::header::{BoundColumn, Header};
 use super::sheet::Row;
 use super::value::{Kind, resolve_date};
@@ -29,22 +29,25 @@ pub fn build_default_record() -> Record {
         .collect()
 }
 
-/// Returns the values in which `row` differs from `record`, and reports its invalid cells.
+/// Returns the values in which `row` differs from `record`, and an error per invalid cell.
 pub fn find_changes(
     header: &Header,
     row: &Row,
     record: &Record,
     today: NaiveDate,
-    diagnostics: &mut Diagnostics,
-) -> Vec<ValueChange> {
+) -> (Vec<ValueChange>, Vec<CellError>) {
     let category = find_category(header, row, record);
     let mut changes = Vec::new();
+    let mut errors = Vec::new();
     for bound in &header.columns {
         let unknown_value = bound.column.kind.build_unknown_value();
         let old_value = record.get(bound.column.name).unwrap_or(&unknown_value);
-        let Some(cell_value) = diagnostics.check_result(read_cell(bound, row, category, old_value))
-        else {
-            continue;
+        let cell_value = match read_cell(bound, row, category, old_value) {
+            Ok(cell_value) => cell_value,
+            Err(error) => {
+                errors.push(error);
+                continue;
+            }
         };
         let new_value = resolve_value(bound.column, cell_value, old_value, today);
         if new_value != *old_value {
@@ -55,7 +58,7 @@ pub fn find_changes(
             });
         }
     }
-    changes
+    (changes, errors)
 }
 
 pub fn apply_changes(mut record: Record, changes: Vec<ValueChange>) -> Record {

@@ -44,12 +44,15 @@ impl SearchIndex {
             )
         });
         let searchable = &listings[..listings.partition_point(|listing| !is_withdrawn(listing))];
-        let nearest_pois = NearestPois::new(snapshot.pois, &listings);
+        let (nearest_pois, (ranks, text)) = rayon::join(
+            || NearestPois::new(snapshot.pois, &listings),
+            || rayon::join(|| Ranks::new(searchable), || TextIndex::new(searchable)),
+        );
         Self {
             revision: snapshot.revision,
             columns: Columns::new(searchable, &nearest_pois),
-            ranks: Ranks::new(searchable),
-            text: TextIndex::new(searchable),
+            ranks,
+            text,
             rows_by_category: split_rows_by_category(searchable),
             rows_by_id: listings
                 .iter()

@@ -1,4 +1,5 @@
 use itertools::Itertools;
+use rayon::prelude::*;
 use rstar::RTree;
 use rstar::primitives::GeomWithData;
 use strum::VariantArray;
@@ -22,7 +23,7 @@ struct Neighbour {
 impl NearestPois {
     pub fn new(pois: Vec<Poi>, listings: &[Listing]) -> Self {
         let neighbours = PoiType::VARIANTS
-            .iter()
+            .par_iter()
             .map(|&poi_type| find_neighbours(&pois, poi_type, listings))
             .collect();
         Self { pois, neighbours }
