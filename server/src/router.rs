@@ -44,12 +44,15 @@ pub fn build_router(state: AppState) -> Router {
     router
         .fallback(reject_unknown_route)
         .method_not_allowed_fallback(reject_unknown_method)
-        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
-        .layer(middleware::from_fn(enforce_deadline))
-        .layer(middleware::from_fn(website::render_errors_for_browsers))
-        .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
-        .layer(cors)
-        .layer(TraceLayer::new_for_http().make_span_with(create_request_span))
+        // The first layer is the outermost. One call boxes the stack once, not once per layer.
+        .layer((
+            TraceLayer::new_for_http().make_span_with(create_request_span),
+            cors,
+            CompressionLayer::new().quality(CompressionLevel::Fastest),
+            middleware::from_fn(website::render_errors_for_browsers),
+            middleware::from_fn(enforce_deadline),
+            DefaultBodyLimit::max(MAX_BODY_BYTES),
+        ))
         .with_state(state)
 }
 

@@ -5,6 +5,8 @@ use itertools::Itertools;
 use super::{Matches, Sort};
 use crate::geo::{Coordinate, UnitVector};
 
+const SAMPLE_STEP: usize = 16;
+
 #[derive(Debug, Clone, Copy)]
 pub enum SortOrder {
     Distance(UnitVector),
@@ -70,8 +72,14 @@ impl Matches<'_> {
         get_key: impl Fn(usize) -> K,
     ) -> Vec<usize> {
         let listings = &self.index.listings;
+        // Once a sample holds `count` keys, no larger key can be among the first `count`.
+        let sample_keys = rows.iter().step_by(SAMPLE_STEP).map(|&row| get_key(row));
+        let max_key = sample_keys
+            .k_smallest_relaxed(count)
+            .nth(count.saturating_sub(1));
         rows.iter()
             .map(|&row| (get_key(row), row))
+            .filter(|(key, _)| max_key.as_ref().is_none_or(|max_key| key <= max_key))
             .k_smallest_relaxed_by(count, |(key_a, row_a), (key_b, row_b)| {
                 key_a
                     .cmp(key_b)

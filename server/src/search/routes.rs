@@ -2,6 +2,7 @@ use axum::extract::State;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+use super::page::PageQuery;
 use super::parameters::ListParameters;
 use super::{ClusterList, ClusterRequest, ListingDetail, ListingPage, SearchIndex, SearchRequest};
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -28,7 +29,7 @@ async fn search_listings(
     State(state): State<AppState>,
     Json(request): Json<SearchRequest>,
 ) -> ApiResult<Json<ListingPage>> {
-    query_index(&state, |index| index.find_page(request.into())).await
+    find_page(&state, request.into()).await
 }
 
 /// Groups the listings that match into map markers.
@@ -57,8 +58,7 @@ async fn list_listings(
     State(state): State<AppState>,
     Query(parameters): Query<ListParameters>,
 ) -> ApiResult<Json<ListingPage>> {
-    let query = parameters.try_into()?;
-    query_index(&state, |index| index.find_page(query)).await
+    find_page(&state, parameters.try_into()?).await
 }
 
 /// Returns a listing's exposé, also after it was withdrawn.
@@ -76,6 +76,14 @@ async fn get_listing(
     detail
         .map(Json)
         .ok_or_else(|| ApiError::new(ErrorCode::NotFound, format!("no listing has the id {id:?}")))
+}
+
+async fn find_page(state: &AppState, query: PageQuery) -> ApiResult<Json<ListingPage>> {
+    if query.is_single_scan() {
+        // Switching to a blocking thread and back would take longer than the scan.
+        return Ok(Json(state.search.index().find_page(query)?));
+    }
+    query_index(state, |index| index.find_page(query)).await
 }
 
 async fn query_index<T: Send + 'static>(
