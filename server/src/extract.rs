@@ -11,8 +11,8 @@ use axum::response::{IntoResponse, Response};
 use garde::Validate;
 use heck::ToLowerCamelCase;
 use itertools::Itertools;
-use serde::Serialize;
 use serde::de::DeserializeOwned;
+use serde::{Deserialize, Deserializer, Serialize};
 use serde_json::Value;
 use url::form_urlencoded;
 
@@ -119,6 +119,13 @@ pub fn validate_input<T: Validate<Context = ()>>(value: T) -> ApiResult<T> {
         .map(|(path, error)| (convert_to_json_path(&path.to_string()), error.to_string()))
         .collect();
     Err(ApiError::for_fields(ErrorCode::InvalidInput, violations))
+}
+
+/// Trims a string, and replaces each run of whitespace in it with one space.
+pub fn deserialize_single_line<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<String, D::Error> {
+    String::deserialize(deserializer).map(|text| text.split_whitespace().join(" "))
 }
 
 /// Converts garde's `filters.land_use[0]` to `filters.landUse[0]`.

@@ -107,8 +107,10 @@ async fn apply_write(state: &AppState, mut write: FavouriteWrite) -> ApiResult<S
         return Err(ApiError::new(ErrorCode::NotFound, message));
     }
     if queries::upsert_favourite(&mut transaction, &write).await? {
-        if queries::count_favourites(&mut transaction, write.user_id).await? > MAX_FAVOURITE_COUNT {
-            let message = format!("a user has at most {MAX_FAVOURITE_COUNT} favourites");
+        let count = queries::count_favourites(&mut transaction, write.user_id).await?;
+        if count > MAX_FAVOURITE_COUNT {
+            let message =
+                format!("favourite count would be {count}, expected at most {MAX_FAVOURITE_COUNT}");
             return Err(ApiError::new(ErrorCode::FavouriteLimitReached, message));
         }
         publish_event(

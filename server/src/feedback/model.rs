@@ -1,8 +1,8 @@
 use garde::Validate;
-use itertools::Itertools;
 use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
 
+use crate::extract::deserialize_single_line;
 use crate::mail::EmailAddress;
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -25,10 +25,6 @@ pub struct Feedback {
 #[derive(Serialize, ToSchema)]
 pub struct FeedbackRecipient {
     pub email: String,
-}
-
-fn deserialize_single_line<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
-    String::deserialize(deserializer).map(|text| text.split_whitespace().join(" "))
 }
 
 fn deserialize_trimmed<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {

@@ -1,12 +1,13 @@
 use chrono::{DateTime, Utc};
 use garde::Validate;
 use itertools::Itertools;
-use serde::{Deserialize, Deserializer, Serialize};
+use serde::{Deserialize, Serialize};
 use serde_json::{Value, json};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::catalogue::Category;
+use crate::extract::deserialize_single_line;
 use crate::search::{Area, Criteria, Filters, MAX_QUERY_CHARS};
 
 const MAX_NAME_CHARS: usize = 60;
@@ -130,10 +131,4 @@ fn sort_arrays(value: Value) -> Value {
             .collect(),
         scalar => scalar,
     }
-}
-
-fn deserialize_single_line<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
-    Ok(String::deserialize(deserializer)?
-        .split_whitespace()
-        .join(" "))
 }

@@ -1,4 +1,4 @@
-//! Brings orders to the revision of a search index: finds their new matches and schedules a push.
+//! Reruns outdated orders against a search index: finds their new matches and schedules a push.
 
 use std::collections::HashSet;
 use std::sync::Arc;

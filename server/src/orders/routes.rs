@@ -55,7 +55,7 @@ async fn create_order(
 ) -> ApiResult<(StatusCode, Json<SearchOrder>)> {
     let mut transaction = OrderTransaction::begin(&state, session.user_id).await?;
     let order = transaction.create_order(&input).await?;
-    transaction.commit().await?;
+    transaction.commit_and_publish().await?;
     Ok((StatusCode::CREATED, Json(order)))
 }
 
@@ -76,7 +76,7 @@ async fn update_order(
 ) -> ApiResult<Json<SearchOrder>> {
     let mut transaction = OrderTransaction::begin(&state, session.user_id).await?;
     let order = transaction.update_order(id, &input).await?;
-    transaction.commit().await?;
+    transaction.commit_and_publish().await?;
     Ok(Json(order))
 }
 
@@ -95,7 +95,7 @@ async fn delete_order(
 ) -> ApiResult<Json<SearchOrder>> {
     let mut transaction = OrderTransaction::begin(&state, session.user_id).await?;
     let order = transaction.delete_order(id).await?;
-    transaction.commit().await?;
+    transaction.commit_and_publish().await?;
     Ok(Json(order))
 }
 
@@ -115,6 +115,6 @@ async fn open_order(
 ) -> ApiResult<Json<OpenedSearchOrder>> {
     let mut transaction = OrderTransaction::begin(&state, session.user_id).await?;
     let opened_order = transaction.open_order(id).await?;
-    transaction.commit().await?;
+    transaction.commit_and_publish().await?;
     Ok(Json(opened_order))
 }

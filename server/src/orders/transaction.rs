@@ -4,7 +4,7 @@ use sqlx::PgTransaction;
 use uuid::Uuid;
 
 use super::model::{OpenedSearchOrder, SearchOrder, SearchOrderInput, are_criteria_equivalent};
-use super::queries::{self, SeenResults};
+use super::queries::{self, OrderCounts, SeenResults};
 use super::rerun::rerun_orders;
 use crate::auth::lock_user;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -49,30 +49,26 @@ impl<'a> OrderTransaction<'a> {
         }
     }
 
-    /// Saves nothing if the changes exceed a limit.
-    pub async fn commit(mut self) -> ApiResult<()> {
-        let counts = queries::count_orders(&mut self.transaction, self.user_id).await?;
-        if counts.order_count > MAX_ORDER_COUNT {
-            let message = format!("a user has at most {MAX_ORDER_COUNT} orders");
-            return Err(ApiError::new(ErrorCode::OrderLimitReached, message));
-        }
-        if counts.radar_order_count > MAX_RADAR_ORDER_COUNT {
-            let message = format!("a user has at most {MAX_RADAR_ORDER_COUNT} orders with radar");
-            return Err(ApiError::new(ErrorCode::RadarLimitReached, message));
-        }
+    pub async fn commit(self) -> ApiResult<()> {
+        Ok(self.transaction.commit().await?)
+    }
+
+    /// Commits, and notifies the user's other devices.
+    pub async fn commit_and_publish(mut self) -> ApiResult<()> {
         publish_event(
             &mut *self.transaction,
             &[self.user_id],
             ServerEvent::OrdersChanged,
         )
         .await?;
-        Ok(self.transaction.commit().await?)
+        self.commit().await
     }
 
     pub async fn create_order(&mut self, input: &SearchOrderInput) -> ApiResult<SearchOrder> {
         let id = input.id.unwrap_or_else(Uuid::new_v4);
         let results = self.find_results(input.to_criteria()).await?;
         if queries::insert_order(&mut self.transaction, self.user_id, id, input, &results).await? {
+            self.check_limits().await?;
             self.get_order(id).await
         } else {
             self.update_order(id, input).await
@@ -90,6 +86,7 @@ impl<'a> OrderTransaction<'a> {
             self.mark_results_as_seen(id, criteria).await?;
         }
         queries::update_order(&mut self.transaction, id, input).await?;
+        self.check_limits().await?;
         self.get_order(id).await
     }
 
@@ -109,7 +106,26 @@ impl<'a> OrderTransaction<'a> {
         })
     }
 
-    /// Refuses another user's order as not found.
+    async fn check_limits(&mut self) -> ApiResult<()> {
+        let OrderCounts {
+            order_count,
+            radar_order_count,
+        } = queries::count_orders(&mut self.transaction, self.user_id).await?;
+        if order_count > MAX_ORDER_COUNT {
+            let message =
+                format!("order count would be {order_count}, expected at most {MAX_ORDER_COUNT}");
+            return Err(ApiError::new(ErrorCode::OrderLimitReached, message));
+        }
+        if radar_order_count > MAX_RADAR_ORDER_COUNT {
+            let message = format!(
+                "radar order count would be {radar_order_count}, expected at most {MAX_RADAR_ORDER_COUNT}"
+            );
+            return Err(ApiError::new(ErrorCode::RadarLimitReached, message));
+        }
+        Ok(())
+    }
+
+    /// Rejects another user's order as not found.
     async fn get_order(&mut self, id: Uuid) -> ApiResult<SearchOrder> {
         queries::load_orders(&mut *self.transaction, self.user_id, Some(id))
             .await?
