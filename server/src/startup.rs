@@ -45,7 +45,7 @@ pub async fn run_server(state: AppState, router: Router) -> anyhow::Result<()> {
     tokio::select! {
         _ = sigterm.recv() => {}
         _ = sigint.recv() => {}
-        // Serving on would hide that the index, mails or pushes have stopped.
+        // Exit, because continuing would mask a stopped background task.
         Some(Err(error)) = background_tasks.join_next() => {
             return Err(error).context("a background task panicked");
         }

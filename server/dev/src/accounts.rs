@@ -12,7 +12,7 @@ pub async fn create_test_accounts(state: &AppState) -> anyhow::Result<()> {
     for registration in read_json::<Vec<Registration>>(TEST_ACCOUNTS_PATH)? {
         match register_user(state, registration).await {
             Ok(_) => {}
-            Err(ApiError::Refused(body)) if body.code == ErrorCode::EmailTaken => {}
+            Err(ApiError::Rejected(body)) if body.code == ErrorCode::EmailTaken => {}
             Err(error) => return Err(error).context("cannot create a test account"),
         }
     }

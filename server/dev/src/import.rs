@@ -38,19 +38,19 @@ pub fn write_catalogue(catalogue: &SampleCatalogue, output_directory: &Path) -> 
 }
 
 pub async fn import_samples_if_empty(pool: &PgPool) -> anyhow::Result<()> {
-    let has_entries: bool =
-        sqlx::query_scalar("SELECT EXISTS (SELECT FROM listings) OR EXISTS (SELECT FROM pois)")
-            .fetch_one(pool)
-            .await?;
-    if has_entries {
+    let has_listings: bool = sqlx::query_scalar("SELECT EXISTS (SELECT FROM listings)")
+        .fetch_one(pool)
+        .await?;
+    if has_listings {
         return Ok(());
     }
     tracing::info!("loading the sample catalogue");
     let options = ImportOptions::new(Utc::now());
     let directory = tempfile::tempdir()?;
     write_catalogue(&generate_catalogue(1, options.now)?, directory.path())?;
-    import_listings(pool, &directory.path().join(LISTINGS_FILE_NAME), &options).await?;
+    // The listings come last, so that the next start repeats an interrupted load.
     import_pois(pool, &directory.path().join(POIS_FILE_NAME), &options).await?;
+    import_listings(pool, &directory.path().join(LISTINGS_FILE_NAME), &options).await?;
     Ok(())
 }
 

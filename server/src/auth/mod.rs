@@ -7,6 +7,7 @@ mod queries;
 mod reset;
 mod routes;
 mod session;
+mod token;
 
 pub use credentials::{delete_expired_sign_in_failures, register_user, sign_in};
 pub use model::{Credentials, Password, PasswordResetRequest, Registration};
@@ -14,4 +15,5 @@ pub use password::PasswordHasher;
 pub use queries::lock_user;
 pub use reset::{delete_expired_resets, enqueue_reset_mail, find_reset_user, reset_password};
 pub use routes::{build_guest_router, build_router};
-pub use session::{Session, TokenCodec, authenticate_token, delete_expired_sessions};
+pub use session::{Session, authenticate_token, delete_expired_sessions};
+pub use token::TokenCodec;

@@ -4,8 +4,6 @@ use axum::extract::{FromRequestParts, OptionalFromRequestParts};
 use axum::http::header::AUTHORIZATION;
 use axum::http::request::Parts;
 use chrono::{DateTime, TimeDelta, Utc};
-use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
-use serde::{Deserialize, Serialize};
 use sqlx::{PgExecutor, PgPool};
 use uuid::Uuid;
 
@@ -14,9 +12,8 @@ use crate::events::publish_session_end;
 use crate::state::AppState;
 
 const IDLE_TIMEOUT: TimeDelta = TimeDelta::days(180);
-/// `last_used_at` may lag by this much, which spares most requests a write.
+/// `last_used_at` may lag by this much, which avoids an UPDATE on most requests.
 const LAST_USE_RESOLUTION: TimeDelta = TimeDelta::hours(1);
-const TOKEN_ALGORITHM: Algorithm = Algorithm::HS256;
 
 /// The signed-in caller. As an extractor, it refuses a guest with 401.
 #[derive(Debug, Clone, Copy)]
@@ -54,43 +51,6 @@ fn find_bearer_token(parts: &Parts) -> Option<&str> {
     let header = parts.headers.get(AUTHORIZATION)?.to_str().ok()?;
     let (scheme, token) = header.split_once(' ')?;
     scheme.eq_ignore_ascii_case("bearer").then_some(token)
-}
-
-#[derive(Serialize, Deserialize)]
-struct Claims {
-    #[serde(rename = "sid")]
-    session_id: Uuid,
-}
-
-/// Converts between a session id and its signed bearer token.
-pub struct TokenCodec {
-    encoding_key: EncodingKey,
-    decoding_key: DecodingKey,
-    validation: Validation,
-}
-
-impl TokenCodec {
-    pub fn new(secret: &str) -> anyhow::Result<Self> {
-        let mut validation = Validation::new(TOKEN_ALGORITHM);
-        validation.required_spec_claims.clear();
-        Ok(Self {
-            encoding_key: EncodingKey::from_secret(secret.as_bytes())?,
-            decoding_key: DecodingKey::from_secret(secret.as_bytes())?,
-            validation,
-        })
-    }
-
-    fn encode_token(&self, session_id: Uuid) -> anyhow::Result<String> {
-        let header = Header::new(TOKEN_ALGORITHM);
-        let claims = Claims { session_id };
-        Ok(jsonwebtoken::encode(&header, &claims, &self.encoding_key)?)
-    }
-
-    fn decode_token(&self, token: &str) -> ApiResult<Uuid> {
-        jsonwebtoken::decode::<Claims>(token, &self.decoding_key, &self.validation)
-            .map(|data| data.claims.session_id)
-            .map_err(|_| ApiError::new(ErrorCode::Unauthorized, "the bearer token is invalid"))
-    }
 }
 
 /// Creates a session for `user_id` and returns its bearer token.

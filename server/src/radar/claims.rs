@@ -1,11 +1,12 @@
-//! Holds each order to one push per calendar day in Europe/Berlin.
+//! Limits each order to one push per calendar day in Europe/Berlin.
 
-use chrono::{DateTime, Days, NaiveDate, NaiveTime, Utc};
+use chrono::{DateTime, Days, NaiveTime, Utc};
 use chrono_tz::Europe::Berlin;
 use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;
 
 use super::outbox::enqueue_pushes;
+use crate::clock::convert_to_berlin_date;
 use crate::state::AppState;
 
 const CLAIM_BATCH_SIZE: i64 = 200;
@@ -17,17 +18,18 @@ pub async fn claim_due_pushes(state: &AppState, revision: i64) -> sqlx::Result<(
     loop {
         let now = state.clock.now();
         let mut transaction = state.pool.begin().await?;
-        let due_ids = take_due_orders(&mut transaction, revision, now).await?;
+        let due_ids = dequeue_due_orders(&mut transaction, revision, now).await?;
         if due_ids.is_empty() {
             return Ok(());
         }
-        let mut reachable_ids = filter_orders_with_device(&mut transaction, &due_ids).await?;
+        let reachable_ids = filter_orders_with_device(&mut transaction, &due_ids).await?;
         let claimed_ids = insert_claims(&mut *transaction, &reachable_ids, now).await?;
         mark_new_ids_as_pushed(&mut transaction, &claimed_ids).await?;
         enqueue_pushes(&mut transaction, &claimed_ids, now).await?;
 
-        reachable_ids.retain(|id| !claimed_ids.contains(id));
-        defer_pushes(&mut transaction, &reachable_ids, now).await?;
+        let mut deferred_ids = reachable_ids;
+        deferred_ids.retain(|id| !claimed_ids.contains(id));
+        defer_pushes(&mut transaction, &deferred_ids, now).await?;
         transaction.commit().await?;
     }
 }
@@ -45,14 +47,14 @@ pub async fn insert_claims(
          ON CONFLICT DO NOTHING
          RETURNING order_id",
         order_ids,
-        get_berlin_date(now)
+        convert_to_berlin_date(now)
     )
     .fetch_all(executor)
     .await
 }
 
 /// Locks a batch of due orders and clears their due time.
-async fn take_due_orders(
+async fn dequeue_due_orders(
     transaction: &mut PgConnection,
     revision: i64,
     now: DateTime<Utc>,
@@ -72,7 +74,7 @@ async fn take_due_orders(
     .await
 }
 
-/// An order whose user has no push token keeps its push of the day for a later match.
+/// An order whose user has no push token gets no claim, so a later match can still push that day.
 async fn filter_orders_with_device(
     transaction: &mut PgConnection,
     order_ids: &[Uuid],
@@ -118,19 +120,15 @@ async fn defer_pushes(
 
 /// Keeps yesterday's claims, for a process whose clock has not reached midnight yet.
 async fn delete_expired_claims(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {
-    let yesterday = get_berlin_date(now) - Days::new(1);
+    let yesterday = convert_to_berlin_date(now) - Days::new(1);
     sqlx::query!("DELETE FROM push_claims WHERE push_date < $1", yesterday)
         .execute(pool)
         .await?;
     Ok(())
 }
 
-fn get_berlin_date(time: DateTime<Utc>) -> NaiveDate {
-    time.with_timezone(&Berlin).date_naive()
-}
-
 fn compute_deferred_push_time(now: DateTime<Utc>) -> DateTime<Utc> {
-    (get_berlin_date(now) + Days::new(1))
+    (convert_to_berlin_date(now) + Days::new(1))
         .and_time(DEFERRED_PUSH_TIME)
         .and_local_timezone(Berlin)
         .single()

@@ -23,15 +23,21 @@ pub fn build_router() -> Router<AppState> {
     Router::new()
         .route(
             "/assets/site.css",
-            serve_asset("text/css", STYLESHEET.as_bytes()),
+            build_asset_route("text/css", STYLESHEET.as_bytes()),
         )
-        .route("/assets/inter-latin.woff2", serve_asset("font/woff2", FONT))
-        .route("/assets/logo.svg", serve_asset(SVG_TYPE, LOGO))
-        .route("/assets/icons.svg", serve_asset(SVG_TYPE, ICONS))
-        .route("/assets/germany.svg", serve_asset(SVG_TYPE, GERMANY_MAP))
+        .route(
+            "/assets/inter-latin.woff2",
+            build_asset_route("font/woff2", FONT),
+        )
+        .route("/assets/logo.svg", build_asset_route(SVG_TYPE, LOGO))
+        .route("/assets/icons.svg", build_asset_route(SVG_TYPE, ICONS))
+        .route(
+            "/assets/germany.svg",
+            build_asset_route(SVG_TYPE, GERMANY_MAP),
+        )
 }
 
-fn serve_asset(content_type: &'static str, content: &'static [u8]) -> MethodRouter<AppState> {
+fn build_asset_route(content_type: &'static str, content: &'static [u8]) -> MethodRouter<AppState> {
     let headers = [
         (CONTENT_TYPE, content_type),
         (CACHE_CONTROL, "public, max-age=3600"),

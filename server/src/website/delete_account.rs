@@ -60,7 +60,7 @@ async fn delete_account(state: &AppState, form: DeletionForm) -> ApiResult<()> {
         return Err(ApiError::for_field(
             ErrorCode::InvalidInput,
             "confirmation",
-            "is not true",
+            "is false, expected true",
         ));
     }
     let user = sign_in(state, credentials).await?.user;

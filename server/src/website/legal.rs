@@ -34,21 +34,21 @@ pub fn build_router() -> Router<AppState> {
     Router::new()
         .route(
             "/legal/imprint",
-            get(|state, page| show_text(state, page, "imprint")),
+            get(|state, page| show_legal_page(state, page, "imprint")),
         )
         .route(
             "/legal/privacy",
-            get(|state, page| show_text(state, page, "privacy")),
+            get(|state, page| show_legal_page(state, page, "privacy")),
         )
 }
 
-async fn show_text(
+async fn show_legal_page(
     State(state): State<AppState>,
     page: Page,
     name: &'static str,
 ) -> ApiResult<Response> {
     if let Some(directory) = &state.config.legal_directory
-        && let Some(text) = read_text(directory, name, page.locale).await?
+        && let Some(text) = read_legal_text(directory, name, page.locale).await?
     {
         return Ok(render_page(StatusCode::OK, &LegalPage { page, name, text }));
     }
@@ -64,7 +64,7 @@ async fn show_text(
 }
 
 /// Reads `<name>.<locale>.html`, or the German file where there is no translation.
-async fn read_text(
+async fn read_legal_text(
     directory: &Path,
     name: &str,
     preferred_locale: Locale,

@@ -18,7 +18,7 @@ const PAGE_HEADERS: [(HeaderName, &str); 4] = [
         "default-src 'self'; img-src 'self' https:; script-src 'none'; object-src 'none'; \
          base-uri 'none'; form-action 'self'; frame-ancestors 'none'",
     ),
-    // The address of the reset page holds a token.
+    // The URL of the reset page holds a token.
     (header::REFERRER_POLICY, "no-referrer"),
     (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
     (header::CACHE_CONTROL, "private, no-cache"),
@@ -27,7 +27,7 @@ const PAGE_HEADERS: [(HeaderName, &str); 4] = [
 /// What the layout of every page needs from the request.
 pub struct Page {
     pub locale: Locale,
-    /// The same page in the other language. The response to a form has no such address.
+    /// The same page in the other language. The response to a form has no such URL.
     pub language_link: Option<String>,
 }
 
@@ -57,7 +57,7 @@ impl Page {
     }
 
     /// Translates the key `name` of `group`.
-    pub fn translate_in(&self, group: &str, name: &str) -> String {
+    pub fn translate_group_key(&self, group: &str, name: &str) -> String {
         self.translate(&format!("{group}.{name}"))
     }
 

@@ -11,7 +11,7 @@
 {% macro render_field(name, icon, note_key = "") -%}
 {% let error = errors.find_field_error(name) %}
 <div class="field">
-  <label for="{{ name }}">{{ page.translate_in("field", name) }}</label>
+  <label for="{{ name }}">{{ page.translate_group_key("field", name) }}</label>
   {% if !note_key.is_empty() %}<small id="{{ name }}-note">{{ page.translate(note_key) }}</small>{% endif %}
   <div class="field-control">
     {{ graphics::render_icon(icon) }}
@@ -37,8 +37,8 @@ type="password" autocomplete="new-password" required
 
 {% macro render_introduction(group) -%}
 <header>
-  <h1>{{ page.translate_in(group, "title") }}</h1>
-  <p>{{ page.translate_in(group, "introduction") }}</p>
+  <h1>{{ page.translate_group_key(group, "title") }}</h1>
+  <p>{{ page.translate_group_key(group, "introduction") }}</p>
 </header>
 {%- endmacro %}
 

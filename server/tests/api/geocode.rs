@@ -34,17 +34,22 @@ async fn returns_a_postcode_with_five_digits(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn rejects_a_missing_or_overlong_query(pool: PgPool) {
+async fn rejects_a_missing_query(pool: PgPool) {
     let app = TestApp::start(&pool).await;
 
-    for path in [
-        "/geocode".to_owned(),
-        format!("/geocode?q={}", "a".repeat(201)),
-    ] {
-        let response = app.server.get(&path).await;
+    assert_invalid_field(&app.server.get("/geocode").await, "q");
+}
 
-        assert_invalid_field(&response, "q");
-    }
+#[sqlx::test]
+async fn rejects_a_query_above_200_characters(pool: PgPool) {
+    let app = TestApp::start(&pool).await;
+
+    let response = app
+        .server
+        .get(&format!("/geocode?q={}", "a".repeat(201)))
+        .await;
+
+    assert_invalid_field(&response, "q");
 }
 
 #[test]
@@ -173,11 +178,10 @@ fn corrects_a_typo_in_one_of_several_words() {
 
 #[test]
 fn suggests_no_similar_name_for_a_correct_one() {
-    assert!(
-        find_places("Hamburg")
-            .iter()
-            .all(|place| place.name.contains("Hamburg"))
-    );
+    let places = find_places("Hamburg");
+
+    assert!(!places.is_empty());
+    assert!(places.iter().all(|place| place.name.contains("Hamburg")));
 }
 
 #[test]
@@ -199,7 +203,7 @@ fn returns_nothing_for_text_that_names_no_place() {
 }
 
 #[test]
-fn ranks_a_city_above_the_districts_of_a_larger_one() {
+fn ranks_a_city_above_the_localities_of_a_larger_one() {
     let names = find_places("Ham").into_iter().map(|place| place.name);
 
     assert_eq!(names.take(2).collect_vec(), ["Hamburg", "Hamm"]);

@@ -49,7 +49,7 @@ pub struct SampleCatalogue {
 }
 
 /// The part of a listing that depends on its category.
-struct Expose {
+struct CategoryFields {
     name: String,
     description: String,
     facts: Facts,
@@ -114,7 +114,7 @@ impl<'a> ListingGenerator<'a> {
                 .choose_town(&mut self.random, market_probability)
         });
         let site = self.geography.choose_site(&mut self.random, town);
-        let expose = self.generate_expose(category, &site);
+        let expose = self.generate_category_fields(category, &site);
         Listing {
             id: format!("{}-{id_suffix}", get_category_name(category)),
             name: expose.name,
@@ -138,7 +138,7 @@ impl<'a> ListingGenerator<'a> {
     }
 
     /// Retries until the name is unused, which only a large scale can make impossible.
-    fn generate_expose(&mut self, category: Category, site: &Site) -> Expose {
+    fn generate_category_fields(&mut self, category: Category, site: &Site) -> CategoryFields {
         let random = &mut self.random;
         repeat_with(|| match category {
             Category::Park => park::generate_park(random, site),

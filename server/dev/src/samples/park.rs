@@ -3,7 +3,7 @@ use lagepunkt_server::catalogue::{
     Contact, Facts, LandUse, LocalService, OrgType, ParkFacts, PlanStatus,
 };
 
-use super::Expose;
+use super::CategoryFields;
 use super::contacts::{convert_to_slug, generate_contact};
 use super::geography::Site;
 use super::names::{generate_company_name, generate_resident_company_name, generate_site_name};
@@ -22,7 +22,7 @@ struct Areas {
     min_divisible: i32,
 }
 
-pub fn generate_park(random: &mut Random, site: &Site) -> Expose {
+pub fn generate_park(random: &mut Random, site: &Site) -> CategoryFields {
     let main_land_use = random.choose_weighted(&[
         (LandUse::Ge, 62),
         (LandUse::Gi, if site.is_near_motorway() { 26 } else { 9 }),
@@ -38,7 +38,7 @@ pub fn generate_park(random: &mut Random, site: &Site) -> Expose {
     });
     let name = generate_site_name(random, site, kind);
     let facts = generate_facts(random, site, &name, main_land_use);
-    Expose {
+    CategoryFields {
         description: describe_park(random, site, &facts),
         contacts: generate_contacts(random, site),
         facts: Facts::Park(facts),
@@ -178,7 +178,7 @@ fn generate_contacts(random: &mut Random, site: &Site) -> Vec<Contact> {
 }
 
 fn describe_park(random: &mut Random, site: &Site, facts: &ParkFacts) -> String {
-    let character = random.choose_item(match facts.land_use[0] {
+    let opening_phrase = random.choose_item(match facts.land_use[0] {
         LandUse::Gi => &[
             "Industriestandort für Produktion und großflächige Logistik",
             "Weitläufiges Industriegebiet mit ebenen Grundstücken",
@@ -201,7 +201,7 @@ fn describe_park(random: &mut Random, site: &Site, facts: &ParkFacts) -> String 
     let free_area = facts.free_area_m2.map(format_german_integer);
     let largest_plot = facts.largest_plot_m2.map(format_german_integer);
     join_sentences([
-        Some(format!("{character} am Rand von {}.", site.town.name)),
+        Some(format!("{opening_phrase} am Rand von {}.", site.town.name)),
         free_area.map(|free| match largest_plot {
             Some(plot) if plot == free => format!("Frei sind {free} m² am Stück."),
             Some(plot) => format!("Frei sind {free} m², davon {plot} m² am Stück."),

@@ -1,7 +1,7 @@
 use chrono::{Datelike, Months, NaiveDate};
 use lagepunkt_server::catalogue::{Contact, Facts, LandUse, Offer, OrgType, PropertyFacts};
 
-use super::Expose;
+use super::CategoryFields;
 use super::contacts::generate_contact;
 use super::geography::Site;
 use super::names::{generate_company_name, generate_site_name};
@@ -13,7 +13,7 @@ use super::sentences::{describe_motorway_access, format_german_list, join_senten
 
 const MIN_DIVISIBLE_HALL_M2: f64 = 8000.0;
 
-pub fn generate_property(random: &mut Random, site: &Site, today: NaiveDate) -> Expose {
+pub fn generate_property(random: &mut Random, site: &Site, today: NaiveDate) -> CategoryFields {
     let is_modern = random.draw_bool(if site.is_near_motorway() { 0.7 } else { 0.5 });
     let available_from = generate_availability_date(random, today);
     let (building, kinds) = if is_modern {
@@ -30,7 +30,7 @@ pub fn generate_property(random: &mut Random, site: &Site, today: NaiveDate) -> 
     add_prices(random, &mut facts, site, is_modern);
     let facts = omit_some_facts(random, facts);
     let kind = random.choose_item(&kinds);
-    Expose {
+    CategoryFields {
         name: generate_site_name(random, site, kind),
         description: describe_property(random, site, &facts, is_modern),
         contacts: vec![generate_property_contact(random)],
@@ -173,7 +173,7 @@ fn describe_property(
     facts: &PropertyFacts,
     is_modern: bool,
 ) -> String {
-    let character = random.choose_item(if is_modern {
+    let opening_phrase = random.choose_item(if is_modern {
         &[
             "Moderne Distributionshalle",
             "Drittverwendungsfähige Logistikhalle",
@@ -198,7 +198,7 @@ fn describe_property(
     let height = facts.ceiling_height_m.map(format_german_decimal);
     let unit_area = facts.min_divisible_m2.map(format_german_integer);
     join_sentences([
-        Some(format!("{character} in {} {offer}.", site.town.name)),
+        Some(format!("{opening_phrase} in {} {offer}.", site.town.name)),
         area.zip(height).map(|(area, height)| {
             format!("Sie bietet {area} m² bei einer lichten Höhe von {height} m.")
         }),

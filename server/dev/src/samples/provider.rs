@@ -1,6 +1,6 @@
 use lagepunkt_server::catalogue::{Certificate, Facts, OrgType, Process, ProviderFacts, Service};
 
-use super::Expose;
+use super::CategoryFields;
 use super::contacts::generate_contact;
 use super::geography::Site;
 use super::names::generate_company_name;
@@ -9,12 +9,12 @@ use super::random::Random;
 use super::sentences::{describe_motorway_access, join_sentences};
 use super::specialisations::{Specialisation, WEIGHTED_SPECIALISATIONS};
 
-pub fn generate_provider(random: &mut Random, site: &Site) -> Expose {
+pub fn generate_provider(random: &mut Random, site: &Site) -> CategoryFields {
     let specialisation = random.choose_weighted(WEIGHTED_SPECIALISATIONS);
     let name = generate_company_name(random, specialisation.trades);
     let facts = generate_facts(random, specialisation);
     let roles = ["Vertrieb", "Kundenberatung", "Geschäftsleitung"];
-    Expose {
+    CategoryFields {
         description: describe_provider(random, site, &facts, specialisation),
         contacts: vec![generate_contact(
             random,
@@ -70,7 +70,7 @@ fn describe_provider(
     facts: &ProviderFacts,
     specialisation: &Specialisation,
 ) -> String {
-    let character = random.choose_item(&[
+    let opening_phrase = random.choose_item(&[
         "Inhabergeführter Logistikdienstleister",
         "Familienunternehmen in dritter Generation",
         "Konzernunabhängiger Logistikpartner",
@@ -78,7 +78,7 @@ fn describe_provider(
     let employees = facts.employee_count.map(format_german_integer);
     let warehouse_area = facts.warehouse_area_m2.map(format_german_integer);
     join_sentences([
-        Some(format!("{character} mit Sitz in {}.", site.town.name)),
+        Some(format!("{opening_phrase} mit Sitz in {}.", site.town.name)),
         Some(format!(
             "Der Schwerpunkt liegt auf {}.",
             specialisation.focus

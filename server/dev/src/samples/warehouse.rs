@@ -1,6 +1,6 @@
 use lagepunkt_server::catalogue::{Certificate, Facts, OrgType, Process, TempZone, WarehouseFacts};
 
-use super::Expose;
+use super::CategoryFields;
 use super::contacts::generate_contact;
 use super::geography::Site;
 use super::names::{generate_company_name, generate_site_name};
@@ -29,7 +29,7 @@ const COLD_STORE_CERTIFICATES: &[(Certificate, f64)] = &[
     (Certificate::Gdp, 0.2),
 ];
 
-pub fn generate_warehouse(random: &mut Random, site: &Site) -> Expose {
+pub fn generate_warehouse(random: &mut Random, site: &Site) -> CategoryFields {
     let temp_zone = random.choose_weighted(&[
         (TempZone::Ambient, 70),
         (TempZone::Chilled, 19),
@@ -43,7 +43,7 @@ pub fn generate_warehouse(random: &mut Random, site: &Site) -> Expose {
     let facts = generate_facts(random, temp_zone);
     let operator = generate_company_name(random, &["Lagerlogistik", "Lagerhaus"]);
     let roles = ["Lagerleitung", "Vertrieb Lagerflächen"];
-    Expose {
+    CategoryFields {
         name: generate_site_name(random, site, kind),
         description: describe_warehouse(random, site, &facts, temp_zone),
         contacts: vec![generate_contact(
@@ -85,7 +85,7 @@ fn describe_warehouse(
     facts: &WarehouseFacts,
     temp_zone: TempZone,
 ) -> String {
-    let character = match temp_zone {
+    let opening_phrase = match temp_zone {
         TempZone::Ambient => "Bewirtschaftetes Trockenlager",
         TempZone::Chilled => "Bewirtschaftetes Kühllager für +2 bis +8 °C",
         TempZone::Frozen => "Bewirtschaftetes Tiefkühllager für −18 bis −24 °C",
@@ -97,7 +97,7 @@ fn describe_warehouse(
     ]);
     let free_pallets = facts.free_pallets.map(format_german_integer);
     join_sentences([
-        Some(format!("{character} in {}.", site.town.name)),
+        Some(format!("{opening_phrase} in {}.", site.town.name)),
         free_pallets.map(|count| format!("Derzeit sind {count} Palettenstellplätze frei.")),
         facts.min_term_months.map(|months| match months {
             1 => "Die Mindestlaufzeit beträgt einen Monat.".to_owned(),

@@ -26,7 +26,7 @@ pub fn build_contact_cards(
     listing: &ListingDetail,
     share_url: &str,
 ) -> Vec<ContactCard> {
-    let subject = formatter.translate_with("share.enquiry", &listing.name);
+    let subject = formatter.translate_with_value("share.enquiry", &listing.name);
     let cards = listing.contacts.iter().cloned().map(|contact| {
         let org_type = contact
             .org_type

@@ -36,7 +36,7 @@ impl Formatter {
     }
 
     /// Translates `key`, and fills its `{value}` placeholder.
-    pub fn translate_with(self, key: &str, value: &str) -> String {
+    pub fn translate_with_value(self, key: &str, value: &str) -> String {
         self.translate(key).replace("{value}", value)
     }
 
@@ -57,6 +57,13 @@ impl Formatter {
             .to_string()
     }
 
+    pub fn format_price(self, price: Option<f64>, unit: Unit) -> String {
+        match price {
+            Some(price) => self.format_quantity(price, unit),
+            None => self.translate("share.on_request"),
+        }
+    }
+
     pub fn format_quantity(self, value: f64, unit: Unit) -> String {
         let digits = match unit {
             Unit::Kilometres => format!("{value:.1}"),
@@ -68,7 +75,7 @@ impl Formatter {
             Unit::Pallets | Unit::Months if digits == "1" => "unit_singular",
             _ => "unit",
         };
-        self.translate_with(
+        self.translate_with_value(
             &format!("{key}.{}", get_variant_name(unit)),
             &self.localise_digits(&digits),
         )

@@ -12,7 +12,6 @@ use axum::extract::{Path, State};
 use axum::http::StatusCode;
 use axum::response::{IntoResponse, Response};
 use axum::routing::get;
-use chrono::{DateTime, NaiveDate, Utc};
 use itertools::Itertools;
 use url::Url;
 
@@ -23,6 +22,7 @@ use self::view::{Expose, Section};
 use super::page::{Page, render_page};
 use super::status::StatusPage;
 use crate::catalogue::ListingStatus;
+use crate::clock::convert_to_berlin_date;
 use crate::search::ListingDetail;
 use crate::state::AppState;
 
@@ -47,7 +47,7 @@ impl SharePage {
         let public_url = &state.config.public_url;
         let formatter = Formatter(page.locale);
         let url = format!("{public_url}share/{}", listing.id);
-        let today = convert_to_local_date(state.clock.now());
+        let today = convert_to_berlin_date(state.clock.now());
         Self {
             image_url: listing
                 .thumbnail
@@ -58,7 +58,7 @@ impl SharePage {
             location: site::build_location(formatter, &listing),
             site_sections: site::build_site_sections(formatter, &listing),
             contacts: contacts::build_contact_cards(formatter, &listing, &url),
-            updated_on: formatter.format_date(convert_to_local_date(listing.updated_at)),
+            updated_on: formatter.format_date(convert_to_berlin_date(listing.updated_at)),
             url,
             listing,
             page,
@@ -67,7 +67,9 @@ impl SharePage {
 
     /// Returns the text of link previews.
     fn build_summary(&self) -> String {
-        let category = self.page.translate_in("category", &self.category_name);
+        let category = self
+            .page
+            .translate_group_key("category", &self.category_name);
         let figures = self.expose.figures.iter();
         std::iter::once(format!("{category} in {}", self.listing.city))
             .chain(figures.map(|figure| format!("{}: {}", figure.label, figure.value)))
@@ -99,8 +101,4 @@ async fn show_expose(
             .into_response();
     }
     render_page(StatusCode::OK, &SharePage::new(&state, page, listing))
-}
-
-fn convert_to_local_date(time: DateTime<Utc>) -> NaiveDate {
-    time.with_timezone(&chrono_tz::Europe::Berlin).date_naive()
 }

@@ -15,7 +15,7 @@ const MAP_UNITS_PER_LAT: f64 = 100.0;
 
 pub struct Location {
     pub address_lines: Vec<String>,
-    pub region_lines: Vec<String>,
+    pub district_and_state_lines: Vec<String>,
     pub map_x: f64,
     pub map_y: f64,
     pub map_url: String,
@@ -33,10 +33,11 @@ pub struct TransportLink {
 pub fn build_location(formatter: Formatter, listing: &ListingDetail) -> Location {
     let ListingDetail { lat, lon, .. } = listing;
     let city = collect_known([listing.postcode.as_deref(), Some(&listing.city)]).join(" ");
-    let regions = collect_known([listing.site.facts.district.clone(), listing.state.clone()]);
+    let district_and_state =
+        collect_known([listing.site.facts.district.clone(), listing.state.clone()]);
     Location {
         address_lines: collect_known([listing.street.clone(), Some(city)]),
-        region_lines: regions
+        district_and_state_lines: district_and_state
             .into_iter()
             .filter(|name| *name != listing.city)
             .dedup()

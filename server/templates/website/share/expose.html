@@ -36,7 +36,7 @@
 
   <header class="expose-header">
     <ul class="badges">
-      <li class="category">{{ graphics::render_icon(expose.icon) }}{{ page.translate_in("category", category_name) }}</li>
+      <li class="category">{{ graphics::render_icon(expose.icon) }}{{ page.translate_group_key("category", category_name) }}</li>
       {% if listing.status == ListingStatus::Reserved %}<li class="reserved">{{ page.translate("share.reserved") }}</li>{% endif %}
       {% for badge in expose.badges %}<li>{{ badge }}</li>{% endfor %}
     </ul>

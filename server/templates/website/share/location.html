@@ -11,7 +11,7 @@
       {% endcall %}
       <div>
         {% for line in location.address_lines %}<strong>{{ line }}</strong>{% endfor %}
-        {% for line in location.region_lines %}<span>{{ line }}</span>{% endfor %}
+        {% for line in location.district_and_state_lines %}<span>{{ line }}</span>{% endfor %}
         <a href="{{ location.map_url }}">{{ page.translate("share.open_map") }}{{ graphics::render_icon("open-in-new") }}</a>
       </div>
       <small>© GeoBasis-DE / BKG 2016 (Daten verändert)</small>

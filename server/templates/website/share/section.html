@@ -1,7 +1,7 @@
 {% import "website/graphics.html" as graphics %}
 {% if !section.is_empty() %}
 <section>
-  <h2>{{ page.translate_in("section", section.name) }}</h2>
+  <h2>{{ page.translate_group_key("section", section.name) }}</h2>
   {% if section.blocks.is_empty() %}
   <dl class="tiles">
     {% for tile in section.tiles %}

@@ -10,7 +10,7 @@ use crate::support::users::{EMAIL, OTHER_EMAIL, TestUser};
 
 const PUSH_TOKEN: &str = "push-token-of-anna";
 
-async fn use_every_feature(app: &TestApp, user: &TestUser) {
+async fn insert_rows_for_every_feature(app: &TestApp, user: &TestUser) {
     app.add_favourite(user, "a", EARLIER_TIME).await;
     app.delete_favourite(user, "b", EARLIER_TIME).await;
     app.register_push_token(user, PUSH_TOKEN).await;
@@ -37,7 +37,7 @@ async fn use_every_feature(app: &TestApp, user: &TestUser) {
 #[sqlx::test]
 async fn leaves_no_row_about_the_user(pool: PgPool) {
     let (app, user) = TestApp::start_with_user(&pool).await;
-    use_every_feature(&app, &user).await;
+    insert_rows_for_every_feature(&app, &user).await;
     let identifiers = [&user.id.to_string(), EMAIL, PUSH_TOKEN];
     for identifier in identifiers {
         assert!(!find_tables_containing(&pool, identifier).await.is_empty());

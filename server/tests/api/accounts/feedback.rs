@@ -48,22 +48,31 @@ async fn text_stays_stored_after_the_mail_is_sent(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn reply_goes_to_the_given_address_or_else_the_account(pool: PgPool) {
+async fn reply_goes_to_the_given_address(pool: PgPool) {
     let (app, user) = TestApp::start_with_user(&pool).await;
 
-    for (overrides, expected) in [
-        (json!({ "email": OTHER_EMAIL }), OTHER_EMAIL),
-        (json!({}), EMAIL),
-    ] {
-        post_feedback(&app, overrides)
-            .authorization_bearer(&user.token)
-            .await;
+    post_feedback(&app, json!({ "email": OTHER_EMAIL }))
+        .authorization_bearer(&user.token)
+        .await;
 
-        assert_eq!(
-            app.deliver_mails().await[0].reply_to.as_deref(),
-            Some(expected)
-        );
-    }
+    assert_eq!(
+        app.deliver_mails().await[0].reply_to.as_deref(),
+        Some(OTHER_EMAIL)
+    );
+}
+
+#[sqlx::test]
+async fn reply_address_defaults_to_the_account(pool: PgPool) {
+    let (app, user) = TestApp::start_with_user(&pool).await;
+
+    post_feedback(&app, json!({}))
+        .authorization_bearer(&user.token)
+        .await;
+
+    assert_eq!(
+        app.deliver_mails().await[0].reply_to.as_deref(),
+        Some(EMAIL)
+    );
 }
 
 #[sqlx::test]

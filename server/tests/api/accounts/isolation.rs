@@ -19,13 +19,25 @@ async fn start_with_two_users(pool: &PgPool) -> (TestApp, TestUser, TestUser) {
 }
 
 #[sqlx::test]
-async fn user_reads_only_their_own_data(pool: PgPool) {
+async fn user_reads_their_own_account(pool: PgPool) {
     let (app, _, ben) = start_with_two_users(&pool).await;
 
     app.get_account(&ben)
         .await
         .assert_json_contains(&json!({ "email": OTHER_EMAIL }));
+}
+
+#[sqlx::test]
+async fn user_reads_no_favourite_of_another(pool: PgPool) {
+    let (app, _, ben) = start_with_two_users(&pool).await;
+
     assert!(app.list_favourites(&ben).await.is_empty());
+}
+
+#[sqlx::test]
+async fn user_reads_no_provider_profile_of_another(pool: PgPool) {
+    let (app, _, ben) = start_with_two_users(&pool).await;
+
     assert_eq!(
         get_provider_profile(&app, &ben).await["industries"],
         json!([])
@@ -33,17 +45,31 @@ async fn user_reads_only_their_own_data(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn user_changes_only_their_own_data(pool: PgPool) {
+async fn account_update_affects_no_other_user(pool: PgPool) {
     let (app, anna, ben) = start_with_two_users(&pool).await;
 
     patch_account(&app, &ben, json!({ "locale": "en" })).await;
-    app.delete_favourite(&ben, "a", LATER_TIME).await;
-    put_provider_profile(&app, &ben, "pharma").await;
 
     app.get_account(&anna)
         .await
         .assert_json_contains(&json!({ "locale": "de" }));
+}
+
+#[sqlx::test]
+async fn favourite_deletion_affects_no_other_user(pool: PgPool) {
+    let (app, anna, ben) = start_with_two_users(&pool).await;
+
+    app.delete_favourite(&ben, "a", LATER_TIME).await;
+
     assert_eq!(app.list_favourite_ids(&anna).await, ["a"]);
+}
+
+#[sqlx::test]
+async fn provider_profile_update_affects_no_other_user(pool: PgPool) {
+    let (app, anna, ben) = start_with_two_users(&pool).await;
+
+    put_provider_profile(&app, &ben, "pharma").await;
+
     assert_eq!(
         get_provider_profile(&app, &anna).await,
         build_provider_profile("food")

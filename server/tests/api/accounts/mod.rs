@@ -1,7 +1,7 @@
 mod cleanup;
 mod deletion;
 mod events;
-mod favourite_order;
+mod favourite_convergence;
 mod favourites;
 mod feedback;
 mod isolation;

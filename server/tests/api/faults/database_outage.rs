@@ -134,7 +134,7 @@ async fn search_catches_up_after_the_outage(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn socket_asks_to_try_again_instead_of_signing_out(pool: PgPool) {
+async fn socket_closes_with_1013_during_an_outage(pool: PgPool) {
     let (app, user, _proxy) = start_behind_proxy(&pool, ProxyMode::Disconnect).await;
     let mut client = app.open_socket().await;
 

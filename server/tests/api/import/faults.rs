@@ -79,7 +79,7 @@ async fn an_import_killed_midway_changes_nothing(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn two_imports_at_once_both_end_whole(pool: PgPool) {
+async fn concurrent_imports_both_commit(pool: PgPool) {
     let lock = lock_last_listing(&pool).await;
 
     tokio::join!(

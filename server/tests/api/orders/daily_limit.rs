@@ -3,7 +3,7 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::fixture::Fixture;
+use super::fixture::OrderTestApp;
 use crate::support::catalogue::insert_listings;
 
 const NOON: &str = "2027-01-11T12:00:00+01:00";
@@ -12,8 +12,8 @@ const MIDNIGHT: &str = "2027-01-12T00:00:00+01:00";
 const NEXT_MORNING: &str = "2027-01-12T08:00:00+01:00";
 
 /// The order has pushed for the park `pushed`, and then found the park `deferred`.
-async fn start_with_deferred_push(pool: &PgPool, timestamp: &str) -> (Fixture, String) {
-    let (fixture, order_id) = Fixture::start_with_order(pool).await;
+async fn start_with_deferred_push(pool: &PgPool, timestamp: &str) -> (OrderTestApp, String) {
+    let (fixture, order_id) = OrderTestApp::start_with_order(pool).await;
     fixture.app.set_time(timestamp);
     fixture.insert_park_and_run_radar("pushed").await;
     fixture.insert_park_and_run_radar("deferred").await;
@@ -34,14 +34,14 @@ async fn sends_a_deferred_push_at_eight_on_the_next_day(pool: PgPool) {
 
     assert_eq!(
         fixture
-            .count_radar_pushes_at("2027-01-12T07:59:59+01:00")
+            .run_radar_and_count_pushes_at("2027-01-12T07:59:59+01:00")
             .await,
         0
     );
-    assert_eq!(fixture.count_radar_pushes_at(NEXT_MORNING).await, 1);
+    assert_eq!(fixture.run_radar_and_count_pushes_at(NEXT_MORNING).await, 1);
     assert_eq!(
         fixture
-            .count_radar_pushes_at("2027-01-13T08:00:00+01:00")
+            .run_radar_and_count_pushes_at("2027-01-13T08:00:00+01:00")
             .await,
         0
     );
@@ -53,13 +53,13 @@ async fn sends_a_deferred_push_at_eight_when_daylight_saving_starts(pool: PgPool
 
     assert_eq!(
         fixture
-            .count_radar_pushes_at("2027-03-28T07:59:59+02:00")
+            .run_radar_and_count_pushes_at("2027-03-28T07:59:59+02:00")
             .await,
         0
     );
     assert_eq!(
         fixture
-            .count_radar_pushes_at("2027-03-28T08:00:00+02:00")
+            .run_radar_and_count_pushes_at("2027-03-28T08:00:00+02:00")
             .await,
         1
     );
@@ -73,7 +73,7 @@ async fn counts_a_deferred_push_as_the_one_push_of_its_day(pool: PgPool) {
 
     fixture.insert_park("third").await;
 
-    assert_eq!(fixture.count_radar_pushes().await, 0);
+    assert_eq!(fixture.run_radar_and_count_pushes().await, 0);
 }
 
 #[sqlx::test]
@@ -82,7 +82,7 @@ async fn starts_a_new_day_at_midnight_in_berlin(pool: PgPool) {
 
     fixture.insert_park("third").await;
 
-    assert_eq!(fixture.count_radar_pushes_at(MIDNIGHT).await, 1);
+    assert_eq!(fixture.run_radar_and_count_pushes_at(MIDNIGHT).await, 1);
 }
 
 #[sqlx::test]
@@ -94,7 +94,7 @@ async fn covers_a_deferred_match_with_an_earlier_push_of_the_next_day(pool: PgPo
 
     assert_eq!(
         fixture
-            .count_radar_pushes_at("2027-01-13T08:00:00+01:00")
+            .run_radar_and_count_pushes_at("2027-01-13T08:00:00+01:00")
             .await,
         0
     );
@@ -106,8 +106,8 @@ async fn keeps_a_deferred_push_at_eight_after_an_unrelated_change_at_night(pool:
 
     insert_listings(&pool, [json!({ "id": "hall", "category": "property" })]).await;
 
-    assert_eq!(fixture.count_radar_pushes_at(MIDNIGHT).await, 0);
-    assert_eq!(fixture.count_radar_pushes_at(NEXT_MORNING).await, 1);
+    assert_eq!(fixture.run_radar_and_count_pushes_at(MIDNIGHT).await, 0);
+    assert_eq!(fixture.run_radar_and_count_pushes_at(NEXT_MORNING).await, 1);
 }
 
 #[sqlx::test]
@@ -116,7 +116,7 @@ async fn cancels_a_deferred_push_when_the_order_is_opened(pool: PgPool) {
 
     fixture.open_order(&order_id).await;
 
-    assert_eq!(fixture.count_radar_pushes_at(NEXT_MORNING).await, 0);
+    assert_eq!(fixture.run_radar_and_count_pushes_at(NEXT_MORNING).await, 0);
 }
 
 #[sqlx::test]
@@ -125,7 +125,7 @@ async fn cancels_a_deferred_push_when_its_listing_is_withdrawn(pool: PgPool) {
 
     fixture.set_listing_status("deferred", "withdrawn").await;
 
-    assert_eq!(fixture.count_radar_pushes_at(NEXT_MORNING).await, 0);
+    assert_eq!(fixture.run_radar_and_count_pushes_at(NEXT_MORNING).await, 0);
 }
 
 #[sqlx::test]
@@ -136,7 +136,7 @@ async fn cancels_a_deferred_push_when_radar_is_switched_off(pool: PgPool) {
         .put_order(&order_id, json!({ "radar": false }))
         .await;
 
-    assert_eq!(fixture.count_radar_pushes_at(NEXT_MORNING).await, 0);
+    assert_eq!(fixture.run_radar_and_count_pushes_at(NEXT_MORNING).await, 0);
 }
 
 #[sqlx::test]
@@ -146,8 +146,8 @@ async fn sends_a_deferred_push_once_from_two_restarted_processes(pool: PgPool) {
     let second = fixture.start_other_process().await;
 
     let (first_count, second_count) = tokio::join!(
-        first.count_radar_pushes_at(NEXT_MORNING),
-        second.count_radar_pushes_at(NEXT_MORNING)
+        first.run_radar_and_count_pushes_at(NEXT_MORNING),
+        second.run_radar_and_count_pushes_at(NEXT_MORNING)
     );
 
     assert_eq!(first_count + second_count, 1);

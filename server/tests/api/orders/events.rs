@@ -3,17 +3,17 @@ use serde_json::json;
 use sqlx::PgPool;
 use tokio_util::task::AbortOnDropHandle;
 
-use super::fixture::Fixture;
+use super::fixture::OrderTestApp;
 use crate::support::socket::EventClient;
 
-async fn subscribe_to_events(fixture: &Fixture) -> EventClient {
+async fn subscribe_to_events(fixture: &OrderTestApp) -> EventClient {
     fixture.app.start_event_listener().await;
     fixture.app.subscribe_to_events(&fixture.user).await
 }
 
 #[sqlx::test]
-async fn announces_an_opened_order_to_other_devices(pool: PgPool) {
-    let (fixture, order_id) = Fixture::start_with_order(&pool).await;
+async fn publishes_orders_changed_for_an_opened_order(pool: PgPool) {
+    let (fixture, order_id) = OrderTestApp::start_with_order(&pool).await;
     let mut client = subscribe_to_events(&fixture).await;
 
     fixture.open_order(&order_id).await;
@@ -22,8 +22,8 @@ async fn announces_an_opened_order_to_other_devices(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn announces_each_new_match_from_the_background_task(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+async fn background_task_publishes_orders_changed_per_new_match(pool: PgPool) {
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     let mut client = subscribe_to_events(&fixture).await;
     let _radar = AbortOnDropHandle::new(tokio::spawn(run_radar(fixture.app.state.clone())));
 

@@ -11,12 +11,12 @@ use crate::support::users::{EMAIL, TestUser};
 pub const PHONE_TOKEN: &str = "phone-token";
 
 /// One server process, and a signed-in user whose phone has a push token.
-pub struct Fixture {
+pub struct OrderTestApp {
     pub app: TestApp,
     pub user: TestUser,
 }
 
-impl Fixture {
+impl OrderTestApp {
     pub async fn start(pool: &PgPool) -> Self {
         Self::register_user(TestApp::start(pool).await).await
     }
@@ -107,15 +107,15 @@ impl Fixture {
     }
 
     /// Runs the radar, and returns the number of pushes that this run delivered.
-    pub async fn count_radar_pushes(&self) -> usize {
+    pub async fn run_radar_and_count_pushes(&self) -> usize {
         self.app.push_sender.take_pushes();
         self.run_radar().await;
         self.app.push_sender.take_pushes().len()
     }
 
-    pub async fn count_radar_pushes_at(&self, timestamp: &str) -> usize {
+    pub async fn run_radar_and_count_pushes_at(&self, timestamp: &str) -> usize {
         self.app.set_time(timestamp);
-        self.count_radar_pushes().await
+        self.run_radar_and_count_pushes().await
     }
 
     pub async fn insert_park_and_run_radar(&self, id: &str) {

@@ -3,16 +3,16 @@ use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::fixture::Fixture;
+use super::fixture::OrderTestApp;
 use crate::support::errors::assert_error;
 
-async fn post_orders_concurrently(fixture: &Fixture, order_count: usize, radar: bool) {
+async fn post_orders_concurrently(fixture: &OrderTestApp, order_count: usize, radar: bool) {
     join_all((0..order_count).map(|_| fixture.post_order(json!({ "radar": radar })))).await;
 }
 
 #[sqlx::test]
-async fn refuses_the_21st_order(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+async fn rejects_the_21st_order(pool: PgPool) {
+    let fixture = OrderTestApp::start(&pool).await;
     post_orders_concurrently(&fixture, 20, false).await;
 
     let response = fixture.post_order(json!({})).await;
@@ -22,7 +22,7 @@ async fn refuses_the_21st_order(pool: PgPool) {
 
 #[sqlx::test]
 async fn saves_20_of_25_concurrent_orders(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+    let fixture = OrderTestApp::start(&pool).await;
 
     post_orders_concurrently(&fixture, 25, false).await;
 
@@ -31,7 +31,7 @@ async fn saves_20_of_25_concurrent_orders(pool: PgPool) {
 
 #[sqlx::test]
 async fn accepts_a_retry_of_the_20th_order(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+    let fixture = OrderTestApp::start(&pool).await;
     post_orders_concurrently(&fixture, 19, false).await;
     let order_id = fixture.create_order(json!({})).await;
 
@@ -42,7 +42,7 @@ async fn accepts_a_retry_of_the_20th_order(pool: PgPool) {
 
 #[sqlx::test]
 async fn saves_10_of_15_concurrent_radar_orders(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+    let fixture = OrderTestApp::start(&pool).await;
 
     post_orders_concurrently(&fixture, 15, true).await;
 
@@ -50,8 +50,8 @@ async fn saves_10_of_15_concurrent_radar_orders(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn refuses_to_switch_on_an_11th_radar(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+async fn rejects_to_switch_on_an_11th_radar(pool: PgPool) {
+    let fixture = OrderTestApp::start(&pool).await;
     post_orders_concurrently(&fixture, 10, true).await;
     let order_id = fixture.create_order(json!({ "radar": false })).await;
 
@@ -62,7 +62,7 @@ async fn refuses_to_switch_on_an_11th_radar(pool: PgPool) {
 
 #[sqlx::test]
 async fn renames_one_of_10_radar_orders(pool: PgPool) {
-    let (fixture, order_id) = Fixture::start_with_order(&pool).await;
+    let (fixture, order_id) = OrderTestApp::start_with_order(&pool).await;
     post_orders_concurrently(&fixture, 9, true).await;
 
     let response = fixture

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::fixture::Fixture;
+use super::fixture::OrderTestApp;
 use crate::support::catalogue::{insert_listings, merge_objects};
 
 #[sqlx::test]
@@ -11,7 +11,7 @@ async fn counts_results_beyond_the_first_page_as_seen(pool: PgPool) {
         (0..45).map(|number| json!({ "id": format!("park-{number}") })),
     )
     .await;
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
 
     fixture.insert_park("new").await;
 
@@ -21,7 +21,7 @@ async fn counts_results_beyond_the_first_page_as_seen(pool: PgPool) {
 
 #[sqlx::test]
 async fn counts_for_an_order_without_radar(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+    let fixture = OrderTestApp::start(&pool).await;
     fixture.create_order(json!({ "radar": false })).await;
 
     fixture.insert_park("a").await;
@@ -31,7 +31,7 @@ async fn counts_for_an_order_without_radar(pool: PgPool) {
 
 #[sqlx::test]
 async fn finds_the_listings_of_the_search_that_it_was_saved_from(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+    let fixture = OrderTestApp::start(&pool).await;
     let criteria = json!({
         "q": "hafen",
         "area": { "type": "radius", "centre": [9.5, 51.3], "radiusKm": 25 },
@@ -70,7 +70,7 @@ async fn finds_the_listings_of_the_search_that_it_was_saved_from(pool: PgPool) {
 #[sqlx::test]
 async fn counts_an_old_listing_that_starts_to_match(pool: PgPool) {
     insert_listings(&pool, [json!({ "id": "a", "status": "withdrawn" })]).await;
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
 
     fixture.set_listing_status("a", "active").await;
 
@@ -79,7 +79,7 @@ async fn counts_an_old_listing_that_starts_to_match(pool: PgPool) {
 
 #[sqlx::test]
 async fn stops_counting_a_withdrawn_match(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park_and_run_radar("a").await;
 
     fixture.set_listing_status("a", "withdrawn").await;
@@ -89,7 +89,7 @@ async fn stops_counting_a_withdrawn_match(pool: PgPool) {
 
 #[sqlx::test]
 async fn resets_the_count_on_opening(pool: PgPool) {
-    let (fixture, order_id) = Fixture::start_with_order(&pool).await;
+    let (fixture, order_id) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park("a").await;
 
     let response = fixture.open_order(&order_id).await;
@@ -99,7 +99,7 @@ async fn resets_the_count_on_opening(pool: PgPool) {
 
 #[sqlx::test]
 async fn counts_only_the_matches_since_the_last_opening(pool: PgPool) {
-    let (fixture, order_id) = Fixture::start_with_order(&pool).await;
+    let (fixture, order_id) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park("a").await;
     fixture.open_order(&order_id).await;
 
@@ -110,7 +110,7 @@ async fn counts_only_the_matches_since_the_last_opening(pool: PgPool) {
 
 #[sqlx::test]
 async fn counts_the_results_of_changed_criteria_as_seen(pool: PgPool) {
-    let (fixture, order_id) = Fixture::start_with_order(&pool).await;
+    let (fixture, order_id) = OrderTestApp::start_with_order(&pool).await;
     insert_listings(&pool, [json!({ "id": "hall", "category": "property" })]).await;
     fixture
         .put_order(&order_id, json!({ "category": "property" }))
@@ -123,7 +123,7 @@ async fn counts_the_results_of_changed_criteria_as_seen(pool: PgPool) {
 
 #[sqlx::test]
 async fn keeps_the_count_when_only_name_and_radar_change(pool: PgPool) {
-    let (fixture, order_id) = Fixture::start_with_order(&pool).await;
+    let (fixture, order_id) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park("a").await;
 
     let response = fixture
@@ -135,7 +135,7 @@ async fn keeps_the_count_when_only_name_and_radar_change(pool: PgPool) {
 
 #[sqlx::test]
 async fn keeps_the_count_when_the_same_criteria_are_spelled_differently(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+    let fixture = OrderTestApp::start(&pool).await;
     let order_id = fixture
         .create_order(json!({ "filters": { "park": { "landUse": ["gi", "ge"] } } }))
         .await;

@@ -4,7 +4,7 @@ use lagepunkt_server::radar::{RadarProgress, run_radar_step};
 use serde_json::json;
 use sqlx::{PgPool, PgTransaction};
 
-use super::fixture::Fixture;
+use super::fixture::OrderTestApp;
 
 async fn lock_all_orders(pool: &PgPool) -> PgTransaction<'static> {
     let mut transaction = pool.begin().await.unwrap();
@@ -15,24 +15,24 @@ async fn lock_all_orders(pool: &PgPool) -> PgTransaction<'static> {
 
 #[sqlx::test]
 async fn catches_up_on_a_change_made_while_the_server_was_down(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park("a").await;
 
     let restarted = fixture.start_other_process().await;
 
-    assert_eq!(restarted.count_radar_pushes().await, 1);
+    assert_eq!(restarted.run_radar_and_count_pushes().await, 1);
 }
 
 #[sqlx::test]
 async fn does_not_repeat_a_push_after_a_restart(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park_and_run_radar("a").await;
 
     let restarted = fixture.start_other_process().await;
 
     assert_eq!(
         restarted
-            .count_radar_pushes_at("2027-01-12T12:00:00Z")
+            .run_radar_and_count_pushes_at("2027-01-12T12:00:00Z")
             .await,
         0
     );
@@ -40,22 +40,24 @@ async fn does_not_repeat_a_push_after_a_restart(pool: PgPool) {
 
 #[sqlx::test]
 async fn pushes_once_per_order_from_two_processes(pool: PgPool) {
-    let first = Fixture::start(&pool).await;
+    let first = OrderTestApp::start(&pool).await;
     let second = first.start_other_process().await;
     for _ in 0..10 {
         first.create_order(json!({})).await;
     }
     first.insert_park("a").await;
 
-    let (first_count, second_count) =
-        tokio::join!(first.count_radar_pushes(), second.count_radar_pushes());
+    let (first_count, second_count) = tokio::join!(
+        first.run_radar_and_count_pushes(),
+        second.run_radar_and_count_pushes()
+    );
 
     assert_eq!(first_count + second_count, 10);
 }
 
 #[sqlx::test]
 async fn skips_a_stale_index(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     fixture.app.add_listings([json!({ "id": "a" })]).await;
     fixture.set_listing_status("a", "withdrawn").await;
 
@@ -65,8 +67,8 @@ async fn skips_a_stale_index(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn sees_a_listing_that_the_index_lacked_when_the_order_was_created(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+async fn marks_an_unindexed_listing_as_seen_on_creation(pool: PgPool) {
+    let fixture = OrderTestApp::start(&pool).await;
     fixture.insert_park("a").await;
 
     fixture.create_order(json!({})).await;
@@ -75,8 +77,8 @@ async fn sees_a_listing_that_the_index_lacked_when_the_order_was_created(pool: P
 }
 
 #[sqlx::test]
-async fn asks_for_a_retry_while_another_transaction_holds_an_outdated_order(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+async fn returns_incomplete_while_another_transaction_holds_an_outdated_order(pool: PgPool) {
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park("a").await;
     let transaction = lock_all_orders(&pool).await;
 
@@ -86,8 +88,8 @@ async fn asks_for_a_retry_while_another_transaction_holds_an_outdated_order(pool
 }
 
 #[sqlx::test]
-async fn asks_for_a_retry_while_another_transaction_holds_a_due_order(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+async fn returns_incomplete_while_another_transaction_holds_a_due_order(pool: PgPool) {
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park("a").await;
     fixture.list_orders().await;
     let _transaction = lock_all_orders(&pool).await;

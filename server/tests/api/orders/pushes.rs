@@ -5,13 +5,13 @@ use lagepunkt_server::import::{ImportOptions, import_listings};
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::fixture::{Fixture, PHONE_TOKEN};
+use super::fixture::{OrderTestApp, PHONE_TOKEN};
 use crate::support::app::TestApp;
 use crate::support::catalogue::insert_listings;
 
 const NEXT_DAY: &str = "2027-01-12T12:00:00+01:00";
 
-async fn import_park(fixture: &Fixture, name: &str) {
+async fn import_park(fixture: &OrderTestApp, name: &str) {
     let file = tempfile::NamedTempFile::new().unwrap();
     let csv = format!("id,category,name,lat,lon,city\na,park,{name},51.3,9.5,Kassel\n");
     std::fs::write(&file, csv).unwrap();
@@ -27,7 +27,7 @@ async fn import_park(fixture: &Fixture, name: &str) {
 
 #[sqlx::test]
 async fn pushes_the_order_and_its_count_at_once(pool: PgPool) {
-    let (fixture, order_id) = Fixture::start_with_order(&pool).await;
+    let (fixture, order_id) = OrderTestApp::start_with_order(&pool).await;
 
     fixture.insert_park_and_run_radar("a").await;
 
@@ -40,7 +40,7 @@ async fn pushes_the_order_and_its_count_at_once(pool: PgPool) {
 
 #[sqlx::test]
 async fn sends_one_push_for_several_matches(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park("a").await;
 
     fixture.insert_park_and_run_radar("b").await;
@@ -51,7 +51,7 @@ async fn sends_one_push_for_several_matches(pool: PgPool) {
 
 #[sqlx::test]
 async fn pushes_in_the_language_of_the_user(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     fixture
         .build_request(Method::PATCH, "/account")
         .json(&json!({ "locale": "en" }))
@@ -65,27 +65,27 @@ async fn pushes_in_the_language_of_the_user(pool: PgPool) {
 
 #[sqlx::test]
 async fn ignores_a_listing_that_does_not_match(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
 
     insert_listings(&pool, [json!({ "id": "hall", "category": "property" })]).await;
 
-    assert_eq!(fixture.count_radar_pushes().await, 0);
+    assert_eq!(fixture.run_radar_and_count_pushes().await, 0);
 }
 
 #[sqlx::test]
 async fn does_not_push_for_an_order_without_radar(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+    let fixture = OrderTestApp::start(&pool).await;
     fixture.create_order(json!({ "radar": false })).await;
 
     fixture.insert_park("a").await;
     fixture.list_orders().await;
 
-    assert_eq!(fixture.count_radar_pushes().await, 0);
+    assert_eq!(fixture.run_radar_and_count_pushes().await, 0);
 }
 
 #[sqlx::test]
 async fn does_not_push_the_matches_from_before_radar_was_switched_on(pool: PgPool) {
-    let fixture = Fixture::start(&pool).await;
+    let fixture = OrderTestApp::start(&pool).await;
     let order_id = fixture.create_order(json!({ "radar": false })).await;
     fixture.insert_park("a").await;
 
@@ -94,46 +94,46 @@ async fn does_not_push_the_matches_from_before_radar_was_switched_on(pool: PgPoo
         .await
         .assert_status_ok();
 
-    assert_eq!(fixture.count_radar_pushes().await, 0);
+    assert_eq!(fixture.run_radar_and_count_pushes().await, 0);
 }
 
 #[sqlx::test]
 async fn pushes_a_match_that_a_list_request_counted_first(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park("a").await;
 
     fixture.list_orders().await;
 
-    assert_eq!(fixture.count_radar_pushes().await, 1);
+    assert_eq!(fixture.run_radar_and_count_pushes().await, 1);
 }
 
 #[sqlx::test]
 async fn pushes_once_for_a_listing_that_is_imported_again(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     import_park(&fixture, "Am Hafen").await;
-    assert_eq!(fixture.count_radar_pushes().await, 1);
+    assert_eq!(fixture.run_radar_and_count_pushes().await, 1);
 
     import_park(&fixture, "Am Hafen").await;
     import_park(&fixture, "Am Westhafen").await;
 
-    assert_eq!(fixture.count_radar_pushes_at(NEXT_DAY).await, 0);
+    assert_eq!(fixture.run_radar_and_count_pushes_at(NEXT_DAY).await, 0);
 }
 
 #[sqlx::test]
 async fn pushes_once_for_a_listing_that_leaves_and_returns(pool: PgPool) {
-    let (fixture, order_id) = Fixture::start_with_order(&pool).await;
+    let (fixture, order_id) = OrderTestApp::start_with_order(&pool).await;
     fixture.insert_park_and_run_radar("a").await;
     fixture.set_listing_status("a", "withdrawn").await;
     fixture.open_order(&order_id).await;
 
     fixture.set_listing_status("a", "active").await;
 
-    assert_eq!(fixture.count_radar_pushes_at(NEXT_DAY).await, 0);
+    assert_eq!(fixture.run_radar_and_count_pushes_at(NEXT_DAY).await, 0);
 }
 
 #[sqlx::test]
 async fn pushes_despite_another_order_with_invalid_criteria(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     sqlx::query("UPDATE search_orders SET area = $1")
         .bind(json!({ "type": "polygon", "polygon": [[9, 51], [10, 52]] }))
         .execute(&pool)
@@ -143,12 +143,12 @@ async fn pushes_despite_another_order_with_invalid_criteria(pool: PgPool) {
 
     fixture.insert_park("a").await;
 
-    assert_eq!(fixture.count_radar_pushes().await, 1);
+    assert_eq!(fixture.run_radar_and_count_pushes().await, 1);
 }
 
 #[sqlx::test]
 async fn pushes_for_more_orders_than_fit_in_one_batch(pool: PgPool) {
-    let (fixture, _) = Fixture::start_with_order(&pool).await;
+    let (fixture, _) = OrderTestApp::start_with_order(&pool).await;
     sqlx::query(
         "INSERT INTO search_orders (id, user_id, name, category, filters, radar, last_seen_ids,
                                     last_run_at, last_run_revision, total_count)
@@ -162,13 +162,13 @@ async fn pushes_for_more_orders_than_fit_in_one_batch(pool: PgPool) {
 
     fixture.insert_park("a").await;
 
-    assert_eq!(fixture.count_radar_pushes().await, 450);
+    assert_eq!(fixture.run_radar_and_count_pushes().await, 450);
 }
 
 #[sqlx::test]
 async fn counts_without_a_push_sender(pool: PgPool) {
     let app = TestApp::start_with(&pool, |_, services| services.push_sender = None).await;
-    let fixture = Fixture::register_user(app).await;
+    let fixture = OrderTestApp::register_user(app).await;
     fixture.create_order(json!({})).await;
 
     fixture.insert_park_and_run_radar("a").await;

@@ -138,20 +138,22 @@ async fn deletion_form_deletes_the_account(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn deletion_needs_the_confirmation_and_the_password(pool: PgPool) {
+async fn deletion_needs_the_confirmation(pool: PgPool) {
     let (app, user) = TestApp::start_with_user(&pool).await;
-    let cases = [
-        (json!({}), "Bitte bestätigen Sie die Löschung."),
-        (
-            json!({ "confirmation": true, "password": "wrong" }),
-            "Passwort stimmt nicht.",
-        ),
-    ];
 
-    for (form, expected_message) in cases {
-        let response = submit_form(&app, "/delete-account", form).await;
+    let response = submit_form(&app, "/delete-account", json!({})).await;
 
-        response.assert_text_contains(expected_message);
-        app.get_account(&user).await.assert_status_ok();
-    }
+    response.assert_text_contains("Bitte bestätigen Sie die Löschung.");
+    app.get_account(&user).await.assert_status_ok();
+}
+
+#[sqlx::test]
+async fn deletion_needs_the_password(pool: PgPool) {
+    let (app, user) = TestApp::start_with_user(&pool).await;
+    let form = json!({ "confirmation": true, "password": "wrong" });
+
+    let response = submit_form(&app, "/delete-account", form).await;
+
+    response.assert_text_contains("Passwort stimmt nicht.");
+    app.get_account(&user).await.assert_status_ok();
 }

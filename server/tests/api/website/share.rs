@@ -153,6 +153,13 @@ async fn listing_without_facts_has_only_the_location_section(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn unknown_land_price_reads_on_request(pool: PgPool) {
+    let response = get_share_page(&pool, json!({})).await;
+
+    response.assert_text_contains("auf Anfrage");
+}
+
+#[sqlx::test]
 async fn links_to_the_app(pool: PgPool) {
     let response = get_share_page(&pool, json!({})).await;
 
@@ -160,7 +167,7 @@ async fn links_to_the_app(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn has_open_graph_tags_with_absolute_addresses(pool: PgPool) {
+async fn has_open_graph_tags_with_absolute_urls(pool: PgPool) {
     let response = get_share_page(
         &pool,
         json!({ "images": ["park 1.webp"], "free_area_m2": 5000 }),
@@ -171,7 +178,7 @@ async fn has_open_graph_tags_with_absolute_addresses(pool: PgPool) {
         &response,
         &[
             r#""og:title" content="Hellwegtor""#,
-            r#""og:description" content="Gewerbepark in Kassel · Freie Fläche: 5.000 m²""#,
+            r#""og:description" content="Gewerbepark in Kassel · Freie Fläche: 5.000 m² · Bodenpreis: auf Anfrage""#,
             r#""og:url" content="https://lagepunkt.example.com/share/a""#,
             r#""og:image" content="https://lagepunkt.example.com/media/park%201.webp""#,
         ],
@@ -194,7 +201,7 @@ async fn contact_links_dial_and_prefill_a_mail(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn catalogue_text_stays_text(pool: PgPool) {
+async fn escapes_html_in_catalogue_text(pool: PgPool) {
     let text = r#""><blink>"#;
     let listing = json!({
         "name": text, "city": text, "description": text, "source": text, "images": [text],

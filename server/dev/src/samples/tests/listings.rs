@@ -116,7 +116,7 @@ fn repeats_no_name() {
 }
 
 #[test]
-fn has_only_contacts_that_reach_nobody() {
+fn uses_only_reserved_phone_numbers_and_domains() {
     for contact in CATALOGUE
         .listings
         .iter()

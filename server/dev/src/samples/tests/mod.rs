@@ -1,6 +1,6 @@
 mod facts;
-mod jobs;
 mod listings;
+mod typical_searches;
 
 use std::sync::LazyLock;
 

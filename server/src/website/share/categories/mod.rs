@@ -40,8 +40,8 @@ fn build_capacity(
     let total = formatter.format_quantity(total.into(), unit);
     Some(Capacity {
         free_percent,
-        free_text: formatter.translate_with("share.free", &share),
-        total_text: formatter.translate_with("share.total", &total),
+        free_text: formatter.translate_with_value("share.free", &share),
+        total_text: formatter.translate_with_value("share.total", &total),
     })
 }
 

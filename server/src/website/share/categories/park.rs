@@ -5,13 +5,14 @@ use crate::website::share::view::{Block, Expose, Section, collect_known};
 
 pub fn build_expose(formatter: Formatter, facts: &ParkFacts, site: &SiteFacts) -> Expose {
     let local_services = formatter.translate_variants("local_service", &facts.local_services);
+    let land_price = formatter.format_price(facts.land_price_per_m2, Unit::EurosPerM2);
     Expose {
         icon: "factory",
         figures: collect_known([
             formatter
                 .label_quantity("free_area", facts.free_area_m2, Unit::Area)
                 .or(formatter.label_quantity("total_area", facts.total_area_m2, Unit::Area)),
-            formatter.label_quantity("land_price", facts.land_price_per_m2, Unit::EurosPerM2),
+            formatter.label_text("land_price", Some(land_price)),
             formatter.label_quantity("trade_tax", site.trade_tax_rate, Unit::Percent),
             formatter.label_quantity("motorway_distance", site.motorway_km, Unit::Kilometres),
         ]),

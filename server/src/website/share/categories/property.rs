@@ -11,7 +11,7 @@ pub fn build_expose(formatter: Formatter, facts: &PropertyFacts, today: NaiveDat
         .map(|offer| formatter.translate_variant("offer", offer));
     let availability = match facts.available_from {
         Some(date) if date > today => {
-            formatter.translate_with("share.available_from", &formatter.format_date(date))
+            formatter.translate_with_value("share.available_from", &formatter.format_date(date))
         }
         Some(_) => formatter.translate("share.available_now"),
         None => formatter.translate("share.available_on_request"),

@@ -10,7 +10,7 @@ pub fn build_expose(formatter: Formatter, facts: &ProviderFacts) -> Expose {
     let certificates = formatter.translate_variants("certificate", &facts.certificates);
     let service_range = match services.len() {
         0 | 1 => services.first().cloned(),
-        count => Some(formatter.translate_with("share.service_count", &count.to_string())),
+        count => Some(formatter.translate_with_value("share.service_count", &count.to_string())),
     };
     Expose {
         icon: "truck",

@@ -37,10 +37,7 @@ pub fn build_expose(formatter: Formatter, facts: &WarehouseFacts) -> Expose {
 }
 
 fn build_cost_section(formatter: Formatter, facts: &WarehouseFacts) -> Section {
-    let price = match facts.pallet_price_per_month {
-        Some(price) => formatter.format_quantity(price, Unit::Euros),
-        None => formatter.translate("share.on_request"),
-    };
+    let price = formatter.format_price(facts.pallet_price_per_month, Unit::Euros);
     let rows = collect_known([formatter.label_text("pallet_price", Some(price))]);
     Section::from_blocks("costs", [Block::Rows(rows)])
 }
