@@ -11,6 +11,9 @@ import { convertToBbox, convertToLatLng, convertToMapRegion } from './conversion
 import { DeviceMarker } from './DeviceMarker';
 import { buildMapStyle } from './mapStyle';
 
+/** Google's map on iOS ignores a duration of 0 while it pans, as it does after a marker press. */
+const MIN_DURATION_MS = 1;
+
 export function DeviceMapView({
   ref,
   initialBounds,
@@ -27,10 +30,15 @@ export function DeviceMapView({
   const isReadyRef = useRef(false);
   const pendingBoundsRef = useRef<Bbox | null>(null);
 
-  // The native map drops a camera command that arrives before it is ready.
+  // The native map drops a camera command that arrives before it is ready, and Android creates it
+  // again after navigation. So a command stays pending until the camera has moved.
   function showBounds(bounds: Bbox, durationMs: number): void {
-    pendingBoundsRef.current = isReadyRef.current ? null : bounds;
-    if (isReadyRef.current) mapRef.current?.animateToRegion(convertToMapRegion(bounds), durationMs);
+    pendingBoundsRef.current = bounds;
+    if (!isReadyRef.current) return;
+    mapRef.current?.animateToRegion(
+      convertToMapRegion(bounds),
+      Math.max(durationMs, MIN_DURATION_MS),
+    );
   }
 
   // An event's region has a different centre on each platform, while the boundaries agree.
@@ -48,10 +56,14 @@ export function DeviceMapView({
     if (bounds) onBoundsChange?.(bounds);
   }
 
-  // Android calls this again after navigation, when no command is pending.
   function handleMapReady(): void {
     isReadyRef.current = true;
     if (pendingBoundsRef.current) showBounds(pendingBoundsRef.current, 0);
+    void reportBounds();
+  }
+
+  function handleCameraIdle(): void {
+    if (isReadyRef.current) pendingBoundsRef.current = null;
     void reportBounds();
   }
 
@@ -71,7 +83,7 @@ export function DeviceMapView({
       showsIndoors={false}
       showsPointsOfInterests={false}
       onMapReady={handleMapReady}
-      onRegionChangeComplete={() => void reportBounds()}
+      onRegionChangeComplete={handleCameraIdle}
     >
       {shapes.map(({ outline, holes }) => (
         <Polygon

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import type { Category } from '@/shared/api';
@@ -8,6 +8,8 @@ import type { MapMarker } from '@/shared/services';
 import { convertToLatLng } from './conversions';
 
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+/** The size of the pin images in points, shadow included. */
+const PIN_IMAGE_SIZE = { width: 40, height: 40 };
 const Z_INDEXES: Record<MapMarker['type'], number> = { position: 0, pin: 1, cluster: 2 };
 
 const PIN_IMAGES: Record<Category, { light: number; dark: number }> = {
@@ -36,8 +38,9 @@ interface DeviceMarkerProps {
 }
 
 /**
- * Android turns a marker's children into a bitmap, which can come out blank or clipped. So pins
+ * Android turns a marker's children into a bitmap, which can come out blank or clipped. So its pins
  * have no child, other markers have one of a fixed size, and `tracksViewChanges` is never toggled.
+ * On iOS, the `image` prop loads through the legacy bridge, which is nil, so a pin is a child there.
  */
 function UnmemoizedDeviceMarker({ marker, colorScheme, onPress }: DeviceMarkerProps): ReactElement {
   const commonProps = {
@@ -47,8 +50,17 @@ function UnmemoizedDeviceMarker({ marker, colorScheme, onPress }: DeviceMarkerPr
     accessibilityLabel: marker.label,
     onPress: (): void => onPress?.(marker.key),
   };
-  if (marker.type === 'pin')
-    return <Marker {...commonProps} image={PIN_IMAGES[marker.category][colorScheme]} />;
+  if (marker.type === 'pin') {
+    const image = PIN_IMAGES[marker.category][colorScheme];
+    if (Platform.OS === 'android') return <Marker {...commonProps} image={image} />;
+    return (
+      <Marker {...commonProps}>
+        <View collapsable={false} style={PIN_IMAGE_SIZE}>
+          <Image source={image} style={PIN_IMAGE_SIZE} />
+        </View>
+      </Marker>
+    );
+  }
   return (
     <Marker {...commonProps}>
       <View collapsable={false} style={{ width: marker.size, height: marker.size }}>
