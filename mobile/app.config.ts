@@ -18,16 +18,16 @@ const UNUSED_ANDROID_PERMISSIONS = [
 ];
 
 function validateProductionEnvironment(): void {
-  const problems = ['EXPO_PUBLIC_API_URL', 'ANDROID_GOOGLE_MAPS_API_KEY', 'IOS_GOOGLE_MAPS_API_KEY']
+  const errors = ['EXPO_PUBLIC_API_URL', 'ANDROID_GOOGLE_MAPS_API_KEY', 'IOS_GOOGLE_MAPS_API_KEY']
     .filter((name) => !process.env[name])
     .map((name) => `${name} is not set`);
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (apiUrl && !(apiUrl.startsWith('https://') && URL.canParse(apiUrl))) {
-    problems.push(`EXPO_PUBLIC_API_URL is "${apiUrl}", expected an https:// URL`);
+    errors.push(`EXPO_PUBLIC_API_URL is "${apiUrl}", expected an https:// URL`);
   }
-  if (problems.length > 0) {
+  if (errors.length > 0) {
     throw new Error(
-      `cannot configure a production build: ${problems.join('; ')}. ` +
+      `cannot configure a production build: ${errors.join('; ')}. ` +
         'For a development build, set APP_VARIANT=development. See docs/phone.md.',
     );
   }
@@ -35,7 +35,7 @@ function validateProductionEnvironment(): void {
 
 function listPlugins(isDevelopment: boolean): ExpoConfig['plugins'] {
   return [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
     [

@@ -10,7 +10,7 @@ import { Pressable, View } from 'react-native';
 
 import type { MapViewProps } from '@/shared/services';
 
-export const PAGE_SIZE = { width: 390, height: 760 };
+export const SCREEN_SIZE = { width: 390, height: 760 };
 
 /** A test pans by firing `boundsChange`, which Testing Library delivers to this component's prop. */
 function MapSurface({

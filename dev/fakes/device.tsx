@@ -4,19 +4,19 @@ import type { Coordinate } from '@/shared/api';
 import type { LocationResult, Services } from '@/shared/services';
 
 import { API_URL } from './api/responses';
+import { createExternalCallServices, type ExternalCallLog } from './externalCalls';
 import { FakeMapView } from './FakeMapView';
-import { createHandoverServices, type HandoverLog } from './handovers';
 import { createFakePush, type FakePush } from './push';
 
 export const DEVICE_POSITION: Coordinate = [7.46512, 51.51364];
 
-interface DeviceSettings extends Pick<HandoverLog, 'missingApps'> {
+interface DeviceSettings extends Pick<ExternalCallLog, 'missingApps'> {
   locationResult: LocationResult;
   isOnline: boolean;
 }
 
-/** A phone whose settings a test can change, and whose handovers to other apps it can read. */
-export interface FakeDevice extends DeviceSettings, HandoverLog {
+/** A phone whose settings a test can change, and whose externalCalls to other apps it can read. */
+export interface FakeDevice extends DeviceSettings, ExternalCallLog {
   services: Services;
   push: FakePush;
   secureItems: Map<string, string>;
@@ -28,15 +28,15 @@ export function createFakeDevice(settings: Partial<DeviceSettings> = {}): FakeDe
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
   const secureItems = new Map<string, string>();
   const push = createFakePush();
-  const state: DeviceSettings & HandoverLog = {
+  const state: DeviceSettings & ExternalCallLog = {
     locationResult: { status: 'located', position: DEVICE_POSITION },
     isOnline: true,
-    handovers: [],
+    externalCalls: [],
     ...settings,
   };
 
   const services: Services = {
-    ...createHandoverServices(state),
+    ...createExternalCallServices(state),
     apiUrl: API_URL,
     MapView: FakeMapView,
     Pager: ({ children }) => <View testID="pager">{children}</View>,

@@ -3,11 +3,11 @@ import type { LocationResult, Services } from '@/shared/services';
 
 import { BrowserPager } from './BrowserPager';
 import { browserPush } from './browserPush';
-import { createHandoverServices, type HandoverLog } from '../fakes/handovers';
+import { createExternalCallServices, type ExternalCallLog } from '../fakes/externalCalls';
 import { LeafletMapView } from './map/LeafletMapView';
 
 /** The log lives on `window`, where the console and end-to-end tests can reach it. */
-const handoverLog: HandoverLog = Object.assign(window, { handovers: [] });
+const externalCallLog: ExternalCallLog = Object.assign(window, { externalCalls: [] });
 
 function getBrowserPosition(): Promise<LocationResult> {
   return new Promise((resolve) => {
@@ -32,7 +32,7 @@ function watchConnectivity(listener: (isOnline: boolean) => void): () => void {
 }
 
 export const browserServices: Services = {
-  ...createHandoverServices(handoverLog),
+  ...createExternalCallServices(externalCallLog),
   apiUrl: getApiUrl(),
   MapView: LeafletMapView,
   Pager: BrowserPager,

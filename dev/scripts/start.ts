@@ -17,7 +17,7 @@ function findNetworkHost(): string {
   );
 }
 
-const networkHost = findNetworkHost();
+const networkHost = process.env.DEV_HOST || findNetworkHost();
 const apiUrl = `http://${networkHost}:${API_PORT}`;
 const previewUrl = `http://localhost:${PREVIEW_PORT}`;
 

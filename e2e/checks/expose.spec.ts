@@ -1,5 +1,5 @@
 import { API_URL } from '../support/addresses';
-import { getHandovers } from '../support/handovers';
+import { getExternalCalls } from '../support/externalCalls';
 import { expect, test } from '../support/test';
 
 const LISTING_ID = 'park-0017';
@@ -15,7 +15,7 @@ test('check 11: Navigate opens the maps app at the listing', async ({ page, requ
   await page.getByRole('button', { name: 'Navigate' }).click();
 
   await expect
-    .poll(() => getHandovers(page))
+    .poll(() => getExternalCalls(page))
     .toEqual([{ target: 'maps', payload: { coordinate: [lon, lat], label: name } }]);
 });
 
@@ -23,7 +23,7 @@ test('a shared link opens the public exposé', async ({ page, request }) => {
   const { name } = await fetchListing(request);
   await page.goto(`/listing/${LISTING_ID}`);
   await page.getByRole('button', { name: 'Share' }).click();
-  const [{ payload }] = await getHandovers(page);
+  const [{ payload }] = await getExternalCalls(page);
 
   await page.goto(payload.url);
 

@@ -15,7 +15,7 @@ async function readMarkerLabels(page: Page) {
 }
 
 async function countListingsOnMap(page: Page) {
-  const counts = (await readMarkerLabels(page)).match(/\d+/g) ?? [];
+  const counts = (await readMarkerLabels(page)).replaceAll(',', '').match(/\d+/g) ?? [];
   return counts.reduce((sum, count) => sum + Number(count), 0);
 }
 

@@ -4,6 +4,7 @@ import {
   openSignedIn,
   registerUser,
 } from '../support/accounts';
+import { setMissingApps } from '../support/externalCalls';
 import { defineScreenshots } from '../support/screenshots';
 import { expect } from '../support/test';
 
@@ -60,7 +61,7 @@ defineScreenshots('account of a user', async ({ page, t, captureScreen }) => {
 
   await clickButton(t('common.back'));
   await clickButton(t('account.feedback.title'));
-  await page.evaluate(() => Object.assign(window, { missingApps: ['mail'] }));
+  await setMissingApps(page, ['mail']);
   await page.getByLabel(t('account.feedback.subject')).fill('Filter für Gleisanschluss');
   await page
     .getByLabel(t('account.feedback.text'))

@@ -1,4 +1,4 @@
-import { getHandovers } from '../support/handovers';
+import { getExternalCalls } from '../support/externalCalls';
 import { defineScreenshots } from '../support/screenshots';
 import { expect } from '../support/test';
 
@@ -23,8 +23,8 @@ for (const [name, ids] of Object.entries(COMPARISONS)) {
     await captureScreen(`${name}-scrolled`);
 
     await shareButton.click();
-    await expect.poll(() => getHandovers(page)).toHaveLength(1);
-    const [{ payload }] = await getHandovers(page);
+    await expect.poll(() => getExternalCalls(page)).toHaveLength(1);
+    const [{ payload }] = await getExternalCalls(page);
     const documentUrl = await page.evaluate(
       (html) => URL.createObjectURL(new Blob([html], { type: 'text/html' })),
       payload.html,

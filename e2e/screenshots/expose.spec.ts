@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { SPARSE_PARK } from '../../dev/fakes/api/sparsePark';
 import { API_URL } from '../support/addresses';
-import { setMissingApps } from '../support/handovers';
+import { setMissingApps } from '../support/externalCalls';
 import { defineScreenshots } from '../support/screenshots';
 import { expect } from '../support/test';
 

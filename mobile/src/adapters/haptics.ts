@@ -4,7 +4,7 @@ import type { HapticsService } from '@/shared/services';
 
 export const deviceHaptics: HapticsService = {
   playSelection() {
-    // A device without a vibration motor rejects, and the user misses nothing.
+    // A device without a vibration motor rejects, which is ignored.
     selectionAsync().catch(() => undefined);
   },
 };

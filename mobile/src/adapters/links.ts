@@ -5,7 +5,7 @@ import type { Coordinate } from '@/shared/api';
 import type { LinkService } from '@/shared/services';
 
 /** `canOpenURL` is false on Android 11 without manifest queries, so the attempt itself decides. */
-function checkOpened(attempt: Promise<unknown>): Promise<boolean> {
+function convertToSuccessFlag(attempt: Promise<unknown>): Promise<boolean> {
   return attempt.then(
     () => true,
     () => false,
@@ -21,7 +21,7 @@ function buildMapsUrl([lon, lat]: Coordinate, label: string): string {
 }
 
 export const deviceLinks: LinkService = {
-  openUrl: (url) => checkOpened(openURL(url)),
-  openMaps: (coordinate, label) => checkOpened(openURL(buildMapsUrl(coordinate, label))),
-  openSettings: () => checkOpened(openSettings()),
+  openUrl: (url) => convertToSuccessFlag(openURL(url)),
+  openMaps: (coordinate, label) => convertToSuccessFlag(openURL(buildMapsUrl(coordinate, label))),
+  openSettings: () => convertToSuccessFlag(openSettings()),
 };

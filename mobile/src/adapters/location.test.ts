@@ -27,7 +27,7 @@ it('measures the position when there is no recent one', async () => {
   expect(await deviceLocation.getPosition(true)).toEqual(LOCATED);
 });
 
-it('gives up on a measurement that hangs', async () => {
+it('times out on a measurement that hangs', async () => {
   jest.useFakeTimers();
 
   const result = deviceLocation.getPosition(true);
@@ -43,12 +43,12 @@ it('falls back to an old position when the measurement fails', async () => {
   expect(await deviceLocation.getPosition(true)).toEqual(LOCATED);
 });
 
-it('does not prompt unless it may', async () => {
+it('does not prompt when mayPrompt is false', async () => {
   expect(await deviceLocation.getPosition(false)).toEqual({ status: 'denied' });
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
-it('tells disabled services from a denied permission', async () => {
+it('distinguishes disabled services from a denied permission', async () => {
   Location.hasServicesEnabledAsync.mockResolvedValue(false);
 
   expect(await deviceLocation.getPosition(false)).toEqual({ status: 'servicesOff' });

@@ -76,7 +76,7 @@ function subscribeToPushes(listener: (push: ReceivedPush) => void): () => void {
       reportPush(notification, false),
     ),
     Notifications.addNotificationResponseReceivedListener((tap) => {
-      // The event of the tap that started the app can still be on its way.
+      // The event of the tap that started the app can still be queued.
       const { identifier } = tap.notification.request;
       if (identifier !== launchTap?.notification.request.identifier) reportTap(tap);
     }),

@@ -10,6 +10,8 @@ import { SignInPrompt, useSignInFlowEnd } from '@/features/sign-in';
 import { useFavouriteSync } from '@/features/sync-favourites';
 import { useProviderProfileSync } from '@/features/sync-provider-profile';
 
+import { useSearchCleanup } from './useSearchCleanup';
+
 /** Runs the account's background work, whichever screen is open. */
 export function AccountEffects(): ReactElement {
   useAccountSync();
@@ -17,6 +19,7 @@ export function AccountEffects(): ReactElement {
   useLiveEvents();
   usePendingSignOuts();
   useProviderProfileSync();
+  useSearchCleanup();
   useSignInFlowEnd();
   useUserQueryCleanup();
   return <SignInPrompt />;

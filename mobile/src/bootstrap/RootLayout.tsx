@@ -7,6 +7,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { refreshLanguage } from '@/shared/i18n';
+import { useOnForeground } from '@/shared/lib';
 import { buildNavigationTheme, buildPaperTheme, useTheme } from '@/shared/theme';
 import { OverlayBackground, ToastHost } from '@/shared/ui';
 
@@ -22,6 +24,7 @@ export function RootLayout(): ReactElement {
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   const isMotionReduced = useReducedMotion();
   useEffect(() => hideSplashScreen(), []);
+  useOnForeground(() => void refreshLanguage());
 
   function selectAnimation(routeName: string): 'fade' | 'slide_from_bottom' | 'default' {
     if (isMotionReduced) return 'fade';

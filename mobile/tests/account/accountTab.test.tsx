@@ -1,13 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { updateSearch } from '@/entities/search';
+import { addRecentSearch } from '@/features/run-search';
 import { OPERATOR_EMAIL } from '@fakes/api/accounts';
 import { API_URL } from '@fakes/api/responses';
 import { usersByToken } from '@fakes/api/sessions';
 import { createFakeDevice } from '@fakes/device';
 
-import { disconnectDevice, PARK, readDeviceStorage } from '../support/account';
 import { getRequests } from '../support/apiServer';
 import { fillField, pressControl } from '../support/controls';
+import { disconnectDevice, readDeviceStorage } from '../support/device';
+import { PARK } from '../support/listings';
 import { renderApp, restartApp } from '../support/renderApp';
 import { renderSignedInApp } from '../support/session';
 
@@ -30,7 +33,7 @@ describe('settings', () => {
 
     fireEvent.press(await screen.findByText('Off'));
 
-    expect(device.handovers).toEqual([{ target: 'settings' }]);
+    expect(device.externalCalls).toEqual([{ target: 'settings' }]);
   });
 
   it("opens the imprint for a guest, in the app's language", async () => {
@@ -39,7 +42,7 @@ describe('settings', () => {
     await pressControl('Privacy and imprint');
     await pressControl('Imprint');
 
-    expect(device.handovers).toEqual([
+    expect(device.externalCalls).toEqual([
       { target: 'url', payload: `${API_URL}/legal/imprint?lang=en` },
     ]);
   });
@@ -57,6 +60,23 @@ describe('sign-out', () => {
 
     const userData = new RegExp([user.email, token, PARK.name].join('|'));
     await waitFor(async () => expect(await readDeviceStorage(device)).not.toMatch(userData));
+  });
+
+  it('clears the current and the recent searches from the phone', async () => {
+    const { device } = await renderSignedInApp({ path: '/account' });
+    const search = {
+      categories: ['park'],
+      scope: { type: 'nationwide' },
+      q: 'Nordkorn',
+      filters: {},
+    };
+    addRecentSearch(search);
+    act(() => updateSearch(search));
+    await waitFor(async () => expect(await readDeviceStorage(device)).toContain('Nordkorn'));
+
+    await pressControl('Sign out');
+
+    await waitFor(async () => expect(await readDeviceStorage(device)).not.toContain('Nordkorn'));
   });
 
   it('reaches the server after an offline restart', async () => {
@@ -128,7 +148,7 @@ describe('feedback', () => {
     await pressControl('Open in e-mail app');
 
     const payload = { recipient: OPERATOR_EMAIL, subject, body: text };
-    await waitFor(() => expect(device.handovers).toEqual([{ target: 'mail', payload }]));
+    await waitFor(() => expect(device.externalCalls).toEqual([{ target: 'mail', payload }]));
   });
 
   it('copies the text without a mail account', async () => {
@@ -137,7 +157,9 @@ describe('feedback', () => {
     await pressControl('Open in e-mail app');
 
     await screen.findByText('Text copied');
-    expect(device.handovers).toEqual([{ target: 'clipboard', payload: `${subject}\n\n${text}` }]);
+    expect(device.externalCalls).toEqual([
+      { target: 'clipboard', payload: `${subject}\n\n${text}` },
+    ]);
   });
 
   it('goes through the server without a mail account', async () => {
@@ -158,6 +180,16 @@ describe('feedback', () => {
     await pressControl('Send directly');
 
     expect(await screen.findByText('Please enter a valid e-mail address.')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding text that the composer may not have sent', async () => {
+    const device = await writeFeedback();
+    await pressControl('Open in e-mail app');
+    await waitFor(() => expect(device.externalCalls).toHaveLength(1));
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your input?')).toBeOnTheScreen();
   });
 
   it('asks before discarding typed text', async () => {

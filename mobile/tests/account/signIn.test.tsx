@@ -3,15 +3,11 @@ import { screen } from '@testing-library/react-native';
 
 import { insertUser } from '@fakes/api/accounts';
 
-import {
-  disconnectDevice,
-  getServerFavouriteIds,
-  PARK,
-  PARK_PATH,
-  pressHeart,
-} from '../support/account';
 import { getRequests } from '../support/apiServer';
 import { fillField, pressControl } from '../support/controls';
+import { disconnectDevice } from '../support/device';
+import { getServerFavouriteIds, pressHeart } from '../support/favourites';
+import { PARK, PARK_PATH } from '../support/listings';
 import { renderApp, restartApp } from '../support/renderApp';
 import {
   expireSessions,

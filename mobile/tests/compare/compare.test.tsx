@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { failRoute } from '../support/apiServer';
 import { buildListing } from '../support/buildListing';
 import { pressControl } from '../support/controls';
-import { failListingRequests } from '../support/listings';
 import { renderApp } from '../support/renderApp';
 import { renderSignedInApp } from '../support/session';
 
@@ -26,7 +26,7 @@ describe('Compare', () => {
   });
 
   it('shows favourites whose details cannot be loaded', async () => {
-    failListingRequests();
+    failRoute('get', '/listings/:id');
 
     await renderSignedInApp({
       path: COMPARE_PATH,
@@ -37,7 +37,7 @@ describe('Compare', () => {
   });
 
   it('loads after a retry', async () => {
-    const endFailure = failListingRequests();
+    const endFailure = failRoute('get', '/listings/:id');
     await renderApp({ path: COMPARE_PATH });
     const retryButton = await screen.findByRole('button', { name: 'Retry' });
 
@@ -63,7 +63,7 @@ describe('Compare', () => {
     await pressControl('Share comparison');
 
     await waitFor(() =>
-      expect(device.handovers).toMatchObject([
+      expect(device.externalCalls).toMatchObject([
         { target: 'sharePdf', payload: { html: expect.stringContaining('Logistikhalle Lünen') } },
       ]),
     );

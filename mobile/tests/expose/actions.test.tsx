@@ -25,7 +25,7 @@ describe('Navigate', () => {
 
     await pressControl('Navigate');
 
-    expect(device.handovers).toEqual([
+    expect(device.externalCalls).toEqual([
       { target: 'maps', payload: { coordinate: [7.45, 51.53], label: PARK.name } },
     ]);
   });
@@ -36,7 +36,7 @@ describe('Navigate', () => {
     await pressControl('Navigate');
 
     expect(await screen.findByText('Coordinates copied')).toBeOnTheScreen();
-    expect(device.handovers).toEqual([{ target: 'clipboard', payload: '51.53, 7.45' }]);
+    expect(device.externalCalls).toEqual([{ target: 'clipboard', payload: '51.53, 7.45' }]);
   });
 
   it('reports a clipboard that fails too', async () => {
@@ -55,7 +55,9 @@ describe('Share', () => {
 
     await pressControl('Share');
 
-    expect(device.handovers).toMatchObject([{ target: 'shareLink', payload: { url: SHARE_URL } }]);
+    expect(device.externalCalls).toMatchObject([
+      { target: 'shareLink', payload: { url: SHARE_URL } },
+    ]);
   });
 
   it('copies the link when the share sheet fails', async () => {
@@ -65,7 +67,7 @@ describe('Share', () => {
     await pressControl('Share');
 
     expect(await screen.findByText('Link copied')).toBeOnTheScreen();
-    expect(device.handovers).toEqual([{ target: 'clipboard', payload: SHARE_URL }]);
+    expect(device.externalCalls).toEqual([{ target: 'clipboard', payload: SHARE_URL }]);
   });
 });
 
@@ -81,7 +83,7 @@ describe('the contact sheet', () => {
 
     await pressControl('Write e-mail');
 
-    expect(device.handovers[0].payload).toEqual({
+    expect(device.externalCalls[0].payload).toEqual({
       recipient: 'kontakt@example.com',
       subject: 'Enquiry: Gewerbepark Dortmund, Dortmund',
       body: expect.stringContaining(SHARE_URL),
@@ -94,7 +96,7 @@ describe('the contact sheet', () => {
     await pressControl('Write e-mail');
 
     expect(await screen.findByText('Address and enquiry copied')).toBeOnTheScreen();
-    expect(device.handovers[0].payload).toMatch(/^kontakt@example.com\nEnquiry: Gewerbepark/);
+    expect(device.externalCalls[0].payload).toMatch(/^kontakt@example.com\nEnquiry: Gewerbepark/);
   });
 
   it('copies a phone number', async () => {
@@ -103,7 +105,7 @@ describe('the contact sheet', () => {
     await pressControl('Copy Phone: 030 23125 100');
 
     expect(await screen.findByText('Phone number copied')).toBeOnTheScreen();
-    expect(device.handovers).toEqual([{ target: 'clipboard', payload: '030 23125 100' }]);
+    expect(device.externalCalls).toEqual([{ target: 'clipboard', payload: '030 23125 100' }]);
   });
 
   it('calls the second contact', async () => {
@@ -115,7 +117,7 @@ describe('the contact sheet', () => {
 
     await pressControl('Call');
 
-    expect(device.handovers).toEqual([{ target: 'url', payload: 'tel:03023125200' }]);
+    expect(device.externalCalls).toEqual([{ target: 'url', payload: 'tel:03023125200' }]);
   });
 
   it('disables only the mail offline, and gives the reason', async () => {
@@ -135,7 +137,7 @@ describe('an exposé', () => {
 
     await pressControl('Open the land-use plan');
 
-    expect(device.handovers).toEqual([{ target: 'url', payload: PARK.facts.planUrl }]);
+    expect(device.externalCalls).toEqual([{ target: 'url', payload: PARK.facts.planUrl }]);
   });
 
   it('expands its map', async () => {

@@ -6,8 +6,9 @@ import { Linking } from 'react-native';
 import { http, OFFLINE_CACHE_KEY } from '@/shared/api';
 import { createFakeDevice } from '@fakes/device';
 
+import { failRoute } from '../support/apiServer';
 import { buildListing } from '../support/buildListing';
-import { failListingRequests, renderExpose } from '../support/listings';
+import { renderExpose } from '../support/listings';
 import { renderApp, restartApp } from '../support/renderApp';
 import { renderSignedInApp } from '../support/session';
 
@@ -62,18 +63,25 @@ describe('a link that starts the app', () => {
       expect(requestSpy).not.toHaveBeenCalledWith(expect.objectContaining({ method: 'GET' }));
     },
   );
+});
 
-  it('marks a withdrawn listing and offers no contact', async () => {
+describe('a withdrawn listing', () => {
+  it('is marked', async () => {
     await renderExpose({ ...PARK, status: 'withdrawn' });
 
     expect(screen.getByText('No longer available')).toBeOnTheScreen();
+  });
+
+  it('offers no contact', async () => {
+    await renderExpose({ ...PARK, status: 'withdrawn' });
+
     expect(screen.queryByText(/^Contacts?$/)).toBeNull();
   });
 });
 
 describe('an exposé that cannot be loaded', () => {
   it('loads after a retry', async () => {
-    const endFailure = failListingRequests();
+    const endFailure = failRoute('get', '/listings/:id');
     await renderApp({ path: PARK_PATH });
     const retryButton = await screen.findByRole('button', { name: 'Retry' });
 
@@ -84,7 +92,7 @@ describe('an exposé that cannot be loaded', () => {
   });
 
   it('loads by itself once the device is online', async () => {
-    const endFailure = failListingRequests();
+    const endFailure = failRoute('get', '/listings/:id');
     const device = await renderApp({
       path: PARK_PATH,
       device: createFakeDevice({ isOnline: false }),
@@ -102,7 +110,7 @@ describe('an exposé that cannot be loaded', () => {
     await waitFor(async () =>
       expect(await AsyncStorage.getItem(OFFLINE_CACHE_KEY)).toContain(PARK.description),
     );
-    failListingRequests();
+    failRoute('get', '/listings/:id');
 
     await restartApp({ path: PARK_PATH, device: createFakeDevice({ isOnline: false }) });
 
@@ -111,7 +119,7 @@ describe('an exposé that cannot be loaded', () => {
   });
 
   it('comes from the favourites even if it was never opened', async () => {
-    failListingRequests();
+    failRoute('get', '/listings/:id');
 
     await renderSignedInApp({ path: PARK_PATH, favourites: [PARK] });
 

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getServerFavouriteIds, PARK, PARK_PATH, pressHeart, PROPERTIES } from '../support/account';
 import { getRequests } from '../support/apiServer';
 import { pressControl } from '../support/controls';
+import { getServerFavouriteIds, pressHeart } from '../support/favourites';
+import { PARK, PARK_PATH, PROPERTIES } from '../support/listings';
 import { renderSignedInApp } from '../support/session';
 
 const WITHDRAWN_PROPERTY = { ...PROPERTIES[6], status: 'withdrawn' };
@@ -138,7 +139,7 @@ describe('the selection for Compare', () => {
     expect(getOption(PROPERTIES[4])).toBeChecked();
   });
 
-  it('drops a fifth listing when the question is closed', async () => {
+  it('drops a fifth listing when the replace sheet is closed', async () => {
     await selectListings(PROPERTIES.slice(0, 5));
 
     await pressControl('Close');

@@ -6,16 +6,11 @@ import { insertUser } from '@fakes/api/accounts';
 import { insertFavourite } from '@fakes/api/favourites';
 import { API_URL, respondWithError } from '@fakes/api/responses';
 
-import {
-  disconnectDevice,
-  getServerFavouriteIds,
-  PARK,
-  PARK_PATH,
-  pressHeart,
-  PROPERTIES,
-} from '../support/account';
 import { apiServer, getRequests } from '../support/apiServer';
 import { pressControl } from '../support/controls';
+import { disconnectDevice } from '../support/device';
+import { getServerFavouriteIds, pressHeart } from '../support/favourites';
+import { PARK, PARK_PATH, PROPERTIES } from '../support/listings';
 import { restartApp } from '../support/renderApp';
 import {
   emitServerEvent,
@@ -54,7 +49,7 @@ describe('a change in flight', () => {
     expect(screen.getByLabelText(SAVED_HEART_LABEL)).toBeOnTheScreen();
   });
 
-  it('is sent again with the same timestamp after a kill', async () => {
+  it('is sent again with the same timestamp after a restart', async () => {
     const { device } = await addParkWithBlockedRequest();
 
     await restartApp({ path: '/favourites', device });
@@ -64,7 +59,7 @@ describe('a change in flight', () => {
     expect(secondRequest.body).toEqual(firstRequest.body);
   });
 
-  it('does not swallow a later tap on the same heart', async () => {
+  it('is followed by a later change of the same favourite', async () => {
     const { releaseRequest } = await addParkWithBlockedRequest();
 
     await pressControl(SAVED_HEART_LABEL);

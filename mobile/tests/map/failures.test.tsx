@@ -5,8 +5,9 @@ import { http, HttpResponse } from 'msw';
 import { updateSearch } from '@/entities/search';
 import { OFFLINE_CACHE_KEY } from '@/shared/api';
 
-import { apiServer } from '../support/apiServer';
-import { drawStroke, renderNationwideMap } from '../support/map';
+import { apiServer, failRoute } from '../support/apiServer';
+import { pressControl } from '../support/controls';
+import { drawStroke, mockClusterResponse, renderNationwideMap } from '../support/map';
 import { restartApp } from '../support/renderApp';
 
 function failAllRequests() {
@@ -51,6 +52,20 @@ describe('when a search fails', () => {
     expect(screen.getByTestId('result-list').props.data).toHaveLength(20);
   });
 
+  it("does not show a cluster's listings as the last results", async () => {
+    mockClusterResponse(['park-0', 'property-0']);
+    await renderNationwideMap();
+    fireEvent.press(screen.getByTestId('map-cluster'));
+    await screen.findByText('Logistikhalle Dortmund');
+    await pressControl('Close');
+    failAllRequests();
+    act(() => updateSearch({ q: 'Unna' }));
+
+    await pressControl('Show last results');
+
+    expect(screen.getByTestId('result-list').props.data).toHaveLength(20);
+  });
+
   it('tests the cached listings against a drawn region', async () => {
     await renderNationwideMap();
     fireEvent(screen.getByTestId('map-view'), 'boundsChange', [7.35, 51.4, 7.75, 51.835]);
@@ -67,6 +82,31 @@ describe('when a search fails', () => {
     await screen.findByText('From saved results, and may be incomplete.');
     const cities = screen.getByTestId('result-list').props.data.map((listing) => listing.city);
     expect(cities).toEqual(['Unna', 'Unna', 'Unna', 'Unna']);
+  });
+});
+
+describe('when only the clusters fail', () => {
+  async function panWithoutClusters() {
+    await renderNationwideMap();
+    const endFailure = failRoute('post', '/listings/clusters');
+    fireEvent(screen.getByTestId('map-view'), 'boundsChange', [6.8, 50.8, 7.1, 51.15]);
+    await screen.findByText('The map could not be updated.');
+    return endFailure;
+  }
+
+  it('keeps the previous pins', async () => {
+    await panWithoutClusters();
+
+    expect(screen.getAllByTestId('map-pin')).toHaveLength(28);
+  });
+
+  it('loads them on Retry', async () => {
+    const endFailure = await panWithoutClusters();
+    endFailure();
+
+    await pressControl('Retry');
+
+    await waitFor(() => expect(screen.queryByText('The map could not be updated.')).toBeNull());
   });
 });
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { OFFLINE_CACHE_KEY } from '@/shared/api';
+import { coarsenPosition, measureDistanceKm } from '@/shared/geo';
 import { createFakeDevice, DEVICE_POSITION } from '@fakes/device';
 
 import { getRequests } from '../support/apiServer';
@@ -33,6 +34,21 @@ describe('the first launch', () => {
     expect(JSON.stringify(storedEntries)).not.toContain(String(DEVICE_POSITION[0]));
   });
 
+  it('stores distances from the rounded position only', async () => {
+    await renderApp();
+    await screen.findByText('12 results');
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem(OFFLINE_CACHE_KEY)).toContain('"totalCount":12'),
+    );
+
+    const { queries } = JSON.parse(await AsyncStorage.getItem(OFFLINE_CACHE_KEY)).clientState;
+    const { pages } = queries
+      .map(({ state }) => state.data)
+      .find((data) => data.pages?.[0].totalCount === 12);
+    const [{ lon, lat, distanceKm }] = pages[0].items;
+    expect(distanceKm).toBe(measureDistanceKm(coarsenPosition(DEVICE_POSITION), [lon, lat]));
+  });
+
   it('shows Germany for a device abroad', async () => {
     await renderApp({
       device: createFakeDevice({ locationResult: { status: 'located', position: [14.42, 50.08] } }),
@@ -50,10 +66,10 @@ describe('the first launch', () => {
 
     fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
 
-    expect(device.handovers).toEqual([{ target: 'settings' }]);
+    expect(device.externalCalls).toEqual([{ target: 'settings' }]);
   });
 
-  it('tells disabled location services from a denied permission', async () => {
+  it('distinguishes disabled location services from a denied permission', async () => {
     await renderApp({ device: createFakeDevice({ locationResult: { status: 'servicesOff' } }) });
 
     expect(await screen.findByText('Location services are off')).toBeOnTheScreen();

@@ -5,32 +5,23 @@ import { State } from 'react-native-gesture-handler';
 import { updateSearch } from '@/entities/search';
 import { buildListingPage } from '@fakes/api/listings';
 import { API_URL } from '@fakes/api/responses';
+import { DEVICE_POSITION } from '@fakes/device';
 
 import { apiServer, getRequests } from '../support/apiServer';
-import { drawStroke, getLastSearchRequest, renderNationwideMap } from '../support/map';
+import { pressControl } from '../support/controls';
+import {
+  drawStroke,
+  getLastSearchRequest,
+  mockClusterResponse,
+  renderNationwideMap,
+} from '../support/map';
+import { DORTMUND_AREA } from '../support/orders';
 
-const DORTMUND = { type: 'radius', centre: [7.46, 51.51], radiusKm: 25, label: 'Dortmund' };
-
-function answerWithoutResults(relaxations) {
+function mockEmptyResults(relaxations) {
   apiServer.use(
     http.post(`${API_URL}/listings/within`, () =>
       HttpResponse.json({ ...buildListingPage({ categories: [] }), relaxations }),
     ),
-  );
-}
-
-function answerWithCluster(listingIds) {
-  const countsByCategory = { park: 1, property: 1, provider: 0, warehouse: 0 };
-  const cluster = {
-    lon: 7.45,
-    lat: 51.53,
-    bbox: [7.44, 51.52, 7.46, 51.55],
-    listingCount: 2,
-    listingIds,
-    countsByCategory,
-  };
-  apiServer.use(
-    http.post(`${API_URL}/listings/clusters`, () => HttpResponse.json({ clusters: [cluster] })),
   );
 }
 
@@ -58,15 +49,45 @@ describe('the result list', () => {
   it('says that distances are measured from the chosen place', async () => {
     await renderNationwideMap();
 
-    act(() => updateSearch({ scope: DORTMUND }));
+    act(() => updateSearch({ scope: DORTMUND_AREA }));
 
     expect(await screen.findByText('Straight line from Dortmund')).toBeOnTheScreen();
   });
 
+  it('offers to save the search in the half-open sheet', async () => {
+    await renderNationwideMap();
+    act(() => updateSearch({ scope: DORTMUND_AREA, requestedView: 'split' }));
+
+    await pressControl('Save search');
+
+    expect(await screen.findByText('Save this search')).toBeOnTheScreen();
+  });
+
+  it("does not put an order's new matches first in name order", async () => {
+    await renderNationwideMap();
+
+    act(() => updateSearch({ newListingIds: ['park-1'], sort: 'name' }));
+
+    await waitFor(() =>
+      expect(getLastSearchRequest()).toMatchObject({ sort: 'name', priorityIds: [] }),
+    );
+  });
+
+  it("drops an order's new matches when the search changes", async () => {
+    await renderNationwideMap();
+    act(() => updateSearch({ newListingIds: ['park-1'] }));
+
+    act(() => updateSearch({ q: 'Unna' }));
+
+    await waitFor(() =>
+      expect(getLastSearchRequest()).toMatchObject({ q: 'Unna', priorityIds: [] }),
+    );
+  });
+
   it('offers the wider radius that has results', async () => {
     await renderNationwideMap();
-    answerWithoutResults([{ type: 'radius', radiusKm: 100, totalCount: 6 }]);
-    act(() => updateSearch({ scope: DORTMUND }));
+    mockEmptyResults([{ type: 'radius', radiusKm: 100, totalCount: 6 }]);
+    act(() => updateSearch({ scope: DORTMUND_AREA }));
 
     fireEvent.press(await screen.findByText('Widen radius to 100 km'));
 
@@ -75,7 +96,7 @@ describe('the result list', () => {
 
   it('offers to drop the one filter that leaves no results', async () => {
     await renderNationwideMap();
-    answerWithoutResults([{ type: 'filter', path: 'maxPoiKm.port', totalCount: 3 }]);
+    mockEmptyResults([{ type: 'filter', path: 'maxPoiKm.port', totalCount: 3 }]);
     act(() => updateSearch({ filters: { maxPoiKm: { port: 1, fuel: 5 } } }));
 
     fireEvent.press(await screen.findByText('Remove this filter'));
@@ -111,14 +132,25 @@ describe('the search header', () => {
     await waitFor(() => expect(getLastSearchRequest().filters).toEqual({ maxPoiKm: { fuel: 5 } }));
   });
 
+  it('clears the text and the area', async () => {
+    await renderNationwideMap();
+    act(() => updateSearch({ scope: DORTMUND_AREA, q: 'Unna' }));
+
+    await pressControl('Clear search');
+
+    expect(await screen.findByText('28 results')).toBeOnTheScreen();
+  });
+
   it('changes the radius around a place', async () => {
     await renderNationwideMap();
-    act(() => updateSearch({ scope: DORTMUND }));
+    act(() => updateSearch({ scope: DORTMUND_AREA }));
 
     fireEvent.press(screen.getByLabelText(/^Change radius/));
     fireEvent.press(await screen.findByText('50 km'));
 
-    await waitFor(() => expect(getLastSearchRequest().area).toEqual({ ...DORTMUND, radiusKm: 50 }));
+    await waitFor(() =>
+      expect(getLastSearchRequest().area).toEqual({ ...DORTMUND_AREA, radiusKm: 50 }),
+    );
   });
 });
 
@@ -138,16 +170,25 @@ describe('the map', () => {
 
   it('keeps a fixed area while the user pans', async () => {
     await renderNationwideMap();
-    act(() => updateSearch({ scope: DORTMUND }));
+    act(() => updateSearch({ scope: DORTMUND_AREA }));
 
     fireEvent(screen.getByTestId('map-view'), 'boundsChange', [12, 50, 13, 51]);
 
     await waitFor(() =>
       expect(getRequests('/listings/clusters').at(-1).body).toMatchObject({
-        area: DORTMUND,
+        area: DORTMUND_AREA,
         bbox: [12, 50, 13, 51],
       }),
     );
+  });
+
+  it('moves to the device on Near me', async () => {
+    const device = await renderNationwideMap();
+    device.locationResult = { status: 'located', position: DEVICE_POSITION };
+
+    await pressControl('Near me');
+
+    expect(await screen.findByText('12 results')).toBeOnTheScreen();
   });
 
   it('opens the exposé of a pin', async () => {
@@ -159,7 +200,7 @@ describe('the map', () => {
   });
 
   it('zooms into a cluster', async () => {
-    answerWithCluster([]);
+    mockClusterResponse([]);
     await renderNationwideMap();
 
     fireEvent.press(screen.getByTestId('map-cluster'));
@@ -168,7 +209,7 @@ describe('the map', () => {
   });
 
   it('lists the entries of a cluster that cannot split', async () => {
-    answerWithCluster(['park-0', 'property-0']);
+    mockClusterResponse(['park-0', 'property-0']);
     await renderNationwideMap();
 
     fireEvent.press(screen.getByTestId('map-cluster'));

@@ -8,16 +8,10 @@ import { ordersById } from '@fakes/api/orders';
 import { createFakeDevice } from '@fakes/device';
 import { FAKE_PUSH_TOKEN } from '@fakes/push';
 
-import { disconnectDevice } from '../support/account';
-import { getRequests } from '../support/apiServer';
+import { failRoute, getRequests } from '../support/apiServer';
 import { pressControl } from '../support/controls';
-import {
-  DORTMUND_AREA,
-  failRoute,
-  insertOrder,
-  insertOrders,
-  renderAlerts,
-} from '../support/orders';
+import { disconnectDevice } from '../support/device';
+import { DORTMUND_AREA, insertOrder, insertOrders, renderAlerts } from '../support/orders';
 import { layOutMap, renderApp, restartApp } from '../support/renderApp';
 import {
   emitServerEvent,
@@ -59,13 +53,20 @@ describe('Alerts', () => {
     expect(screen.getByText('3 of 20 in total')).toBeOnTheScreen();
   });
 
-  it('adds up the new matches in the hero and on the tab', async () => {
+  it('adds up the new matches in the hero', async () => {
     insertOrders(2, { newListingIds: NEW_LISTING_IDS });
 
     await renderAlerts();
 
     expect(await screen.findByText('4 new matches')).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Alerts, 4 new' })).toBeOnTheScreen();
+  });
+
+  it('adds up the new matches on the tab', async () => {
+    insertOrders(2, { newListingIds: NEW_LISTING_IDS });
+
+    await renderAlerts();
+
+    expect(await screen.findByRole('tab', { name: 'Alerts, 4 new' })).toBeOnTheScreen();
   });
 
   it('updates a badge when the server reports a change', async () => {
@@ -231,7 +232,7 @@ describe('push permission', () => {
 
     await pressControl('Settings');
 
-    expect(device.handovers).toEqual([{ target: 'settings' }]);
+    expect(device.externalCalls).toEqual([{ target: 'settings' }]);
   });
 
   it('is read again on foreground', async () => {

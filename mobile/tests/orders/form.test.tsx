@@ -5,17 +5,11 @@ import { updateSearch } from '@/entities/search';
 import { openOrderForm } from '@/features/save-search-order';
 import { insertUser } from '@fakes/api/accounts';
 import { ordersById } from '@fakes/api/orders';
-import { PAGE_SIZE } from '@fakes/FakeMapView';
+import { SCREEN_SIZE } from '@fakes/FakeMapView';
 
-import { getRequests } from '../support/apiServer';
+import { failRoute, getRequests } from '../support/apiServer';
 import { fillField, pressControl } from '../support/controls';
-import {
-  DORTMUND_AREA,
-  failRoute,
-  insertOrder,
-  insertOrders,
-  renderAlerts,
-} from '../support/orders';
+import { DORTMUND_AREA, insertOrder, insertOrders, renderAlerts } from '../support/orders';
 import { renderApp } from '../support/renderApp';
 import { submitSignIn, TEST_ACCOUNT } from '../support/session';
 
@@ -168,7 +162,7 @@ describe('the name', () => {
     expect(await screen.findByText('Please enter a name of 1 to 60 characters.')).toBeOnTheScreen();
   });
 
-  it('is not discarded without a question', async () => {
+  it('is not discarded without confirmation', async () => {
     await renderForm();
     await fillField('Name', 'Expansion 2028');
 
@@ -202,7 +196,7 @@ describe('the area', () => {
     await renderForm({ area: POLYGON_AREA });
     await pressControl('Map area', 'radio');
     fireEvent(await screen.findByTestId('order-map'), 'layout', {
-      nativeEvent: { layout: PAGE_SIZE },
+      nativeEvent: { layout: SCREEN_SIZE },
     });
 
     await pressControl('Use this map area');

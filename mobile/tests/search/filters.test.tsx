@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { updateSearch, useSearchStore } from '@/entities/search';
 import { CATEGORIES } from '@/shared/api';
 
-import { disconnectDevice } from '../support/account';
 import { getRequests } from '../support/apiServer';
 import { fillField, pressControl } from '../support/controls';
+import { disconnectDevice } from '../support/device';
 import { layOutMap, renderApp } from '../support/renderApp';
 
 const RANGE_ERROR = /The maximum must be at least 10,000\sm²/;
@@ -69,6 +70,14 @@ describe('a range', () => {
     expect(await screen.findByText(/correct your input under “Properties”/)).toBeOnTheScreen();
   });
 
+  it('accepts a digit appended to a grouped number', async () => {
+    await openFilters({ filters: { property: { hallAreaM2: { min: 1000 } } } });
+
+    await fillField('Hall area min', '1,0000');
+
+    expect((await applyFilters()).filters.property).toEqual({ hallAreaM2: { min: 10_000 } });
+  });
+
   it('replaces a typed number with the step that the slider is moved to', async () => {
     await openFilters();
     await fillField('Hall area min', '1234');
@@ -78,6 +87,30 @@ describe('a range', () => {
     expect(screen.getByLabelText('Hall area min')).toHaveDisplayValue('10,000');
   });
 });
+
+if (Platform.OS === 'ios') {
+  describe('VoiceOver', () => {
+    it('moves a slider by one step', async () => {
+      await openFilters({ filters: { property: { hallAreaM2: { min: 10_000 } } } });
+
+      fireEvent(screen.getByLabelText('Hall area'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'increment' },
+      });
+
+      expect(screen.getByLabelText('Hall area min')).toHaveDisplayValue('15,000');
+    });
+
+    it('announces a range error', async () => {
+      await openFilters();
+
+      await enterInvertedRange();
+
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        expect.stringMatching(RANGE_ERROR),
+      );
+    });
+  });
+}
 
 describe('Apply', () => {
   it('counts the matches of the edited filters', async () => {
@@ -95,23 +128,17 @@ describe('Apply', () => {
     expect(await screen.findByText('Show 1 result')).toBeOnTheScreen();
   });
 
-  it('applies the value of each control', async () => {
+  it.each([
+    ['a segment', () => pressControl('Rent', 'radio'), { offer: 'rent' }],
+    ['a range', () => fillField('Ceiling height min', '10,5'), { ceilingHeightM: { min: 10.5 } }],
+    ['a number', () => fillField('Monthly rent per m² max', '6.50'), { maxRentPerM2: 6.5 }],
+    ['a stepper', () => pressControl('Increase Loading docks'), { minDocks: 1 }],
+    ['a chip', () => pressControl('Industrial (GI)', 'checkbox'), { landUse: ['gi'] }],
+  ])('applies the value of %s', async (_name, editControl, expected) => {
     await openFilters();
-    await pressControl('Rent', 'radio');
-    await fillField('Ceiling height min', '10,5');
-    await fillField('Monthly rent per m² max', '6.50');
-    await pressControl('Increase Loading docks');
-    await pressControl('Industrial (GI)', 'checkbox');
+    await editControl();
 
-    const { filters } = await applyFilters();
-
-    expect(filters.property).toEqual({
-      offer: 'rent',
-      ceilingHeightM: { min: 10.5 },
-      maxRentPerM2: 6.5,
-      minDocks: 1,
-      landUse: ['gi'],
-    });
+    expect((await applyFilters()).filters.property).toEqual(expected);
   });
 
   it('shows the selected category alone', async () => {

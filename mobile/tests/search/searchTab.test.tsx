@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { http, HttpResponse } from 'msw';
+import { http } from 'msw';
 
 import { updateSearch, useSearchStore } from '@/entities/search';
 import { CATEGORIES } from '@/shared/api';
 import { API_URL } from '@fakes/api/responses';
 import { createFakeDevice } from '@fakes/device';
 
-import { disconnectDevice } from '../support/account';
-import { apiServer, getRequests } from '../support/apiServer';
+import { apiServer, failRoute, getRequests } from '../support/apiServer';
+import { disconnectDevice } from '../support/device';
 import { layOutMap, renderApp, restartApp } from '../support/renderApp';
 
 const FIELD_LABEL = 'Place, property or company';
@@ -25,10 +25,6 @@ function typeText(text) {
 async function searchPlace(name) {
   typeText(name);
   fireEvent.press(await screen.findByText('Nordrhein-Westfalen'));
-}
-
-function failRoute(pathname) {
-  apiServer.use(http.get(`${API_URL}${pathname}`, () => HttpResponse.error(), { once: true }));
 }
 
 function listQueries(pathname) {
@@ -74,7 +70,7 @@ describe('suggestions', () => {
   });
 
   it('still list entries when the geocoder is down', async () => {
-    failRoute('/geocode');
+    failRoute('get', '/geocode');
     await openSearchTab();
 
     typeText('Ham');
@@ -84,11 +80,11 @@ describe('suggestions', () => {
   });
 
   it('load on retry after both requests failed', async () => {
-    failRoute('/geocode');
-    failRoute('/listings');
+    const endFailures = [failRoute('get', '/geocode'), failRoute('get', '/listings')];
     await openSearchTab();
     typeText('Ham');
     await screen.findByText('Loading failed');
+    for (const endFailure of endFailures) endFailure();
 
     fireEvent.press(screen.getByText('Retry'));
 
@@ -133,18 +129,18 @@ describe('the Search tab', () => {
     fireEvent(screen.getByLabelText(FIELD_LABEL), 'submitEditing');
     await layOutMap();
 
-    expect(await screen.findByText('7 results')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('7 results')).toBeOnTheScreen());
   });
 
   it('searches around the best place when submitted text matches no entry', async () => {
     await openSearchTab();
     typeText('Leip');
-    await screen.findByText('Sachsen');
-    await waitFor(() => expect(screen.queryByText('Listings and companies')).not.toBeOnTheScreen());
 
     fireEvent(screen.getByLabelText(FIELD_LABEL), 'submitEditing');
 
-    expect(useSearchStore.getState()).toMatchObject({ q: '', scope: { label: 'Leipzig' } });
+    await waitFor(() =>
+      expect(useSearchStore.getState()).toMatchObject({ q: '', scope: { label: 'Leipzig' } }),
+    );
   });
 
   it('returns to all categories when the selected one is pressed', async () => {

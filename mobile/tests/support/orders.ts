@@ -1,11 +1,7 @@
-import { http, HttpResponse } from 'msw';
-
 import { insertUser } from '@fakes/api/accounts';
 import { ordersById } from '@fakes/api/orders';
-import { API_URL } from '@fakes/api/responses';
 import { createFakeDevice } from '@fakes/device';
 
-import { apiServer } from './apiServer';
 import { renderSignedInApp, TEST_ACCOUNT } from './session';
 
 export const DORTMUND_AREA = {
@@ -44,15 +40,4 @@ export async function renderAlerts(pushSettings = {}) {
   Object.assign(device.push, pushSettings);
   await renderSignedInApp({ path: '/alerts', device });
   return device;
-}
-
-/** Fails a route as a lost connection does, until the returned function is called. */
-export function failRoute(method, path) {
-  let isFailing = true;
-  apiServer.use(
-    http[method](`${API_URL}${path}`, () => (isFailing ? HttpResponse.error() : undefined)),
-  );
-  return () => {
-    isFailing = false;
-  };
 }

@@ -5,7 +5,7 @@ import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 
 import { Providers } from '@/bootstrap/Providers';
 import { createFakeDevice } from '@fakes/device';
-import { PAGE_SIZE } from '@fakes/FakeMapView';
+import { SCREEN_SIZE } from '@fakes/FakeMapView';
 
 import './apiServer';
 import { resetStores } from './stores';
@@ -32,7 +32,7 @@ export async function renderApp({ path = '/', device = createFakeDevice() } = {}
 /** Jest has no layout pass. Call this after navigating to the map from another first screen. */
 export async function layOutMap() {
   fireEvent(await screen.findByTestId('map-page'), 'layout', {
-    nativeEvent: { layout: PAGE_SIZE },
+    nativeEvent: { layout: SCREEN_SIZE },
   });
 }
 

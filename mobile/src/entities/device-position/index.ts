@@ -1,1 +1,2 @@
 export * from './model/positionStore';
+export { useDistanceText } from './model/useDistanceText';

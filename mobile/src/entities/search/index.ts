@@ -10,12 +10,7 @@ export {
 } from './model/search';
 export * from './model/searchStore';
 export { RadiusChips } from './ui/RadiusChips';
-export { useListingPages } from './api/listingPages';
+export { useClusterPages } from './api/listingPages';
 export { type ClusterView, useClusters } from './api/useClusters';
 export { type SearchResults, useSearchResults } from './api/useSearchResults';
-export {
-  collectListings,
-  convertToCluster,
-  countByCategory,
-  type ResultSet,
-} from './model/resultSet';
+export { collectListings, convertToCluster, countByCategory } from './model/resultSet';

@@ -1,7 +1,7 @@
 export {
   clearRecentSearches,
   getSearchKey,
-  rememberSearch,
+  addRecentSearch,
   useRecentSearchStore,
 } from './model/recentSearches';
 export {

@@ -7,7 +7,7 @@ import { getListing } from './generated/listings';
 import { REQUEST_TIMEOUT_MS, resolveServerUrl, setApiUrl } from './http';
 import { apiServer } from '../../../tests/support/apiServer';
 
-function answerWith(resolver) {
+function mockListingResponse(resolver) {
   apiServer.use(http.get(`${API_URL}/listings/park-0`, resolver));
 }
 
@@ -15,7 +15,7 @@ beforeAll(() => setApiUrl(API_URL));
 
 describe('sendRequest', () => {
   it("rejects with the server's code and fields", async () => {
-    answerWith(() => respondWithError(422, 'invalid_input', { q: 'invalid_input' }));
+    mockListingResponse(() => respondWithError(422, 'invalid_input', { q: 'invalid_input' }));
 
     await expect(getListing('park-0')).rejects.toMatchObject({
       code: 'invalid_input',
@@ -24,20 +24,20 @@ describe('sendRequest', () => {
   });
 
   it("does not take a proxy's 401 for an ended session", async () => {
-    answerWith(() => HttpResponse.html('<h1>Hotel Wi-Fi</h1>', { status: 401 }));
+    mockListingResponse(() => HttpResponse.html('<h1>Hotel Wi-Fi</h1>', { status: 401 }));
 
     await expect(getListing('park-0')).rejects.toMatchObject({ code: 'service_unavailable' });
   });
 
   it('reports a failed connection as a network failure', async () => {
-    answerWith(() => HttpResponse.error());
+    mockListingResponse(() => HttpResponse.error());
 
     await expect(getListing('park-0')).rejects.toMatchObject({ code: 'network' });
   });
 
-  it('gives up after 8 s', async () => {
+  it('times out after 8 s', async () => {
     jest.useFakeTimers();
-    answerWith(() => delay('infinite'));
+    mockListingResponse(() => delay('infinite'));
 
     const request = getListing('park-0').catch((failure) => failure);
     await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);

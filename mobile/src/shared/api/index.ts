@@ -11,4 +11,5 @@ export * from './generated/orders';
 export * from './http';
 export * from './offlineCache';
 export * from './queryClient';
+export * from './queryKeys';
 export * from './useIsOnline';

@@ -6,7 +6,7 @@ import {
 
 import {
   createPersistOptions,
-  keepOffline,
+  buildOfflineOptions,
   MAX_CACHE_CHARACTER_COUNT,
   OFFLINE_CACHE_KEY,
 } from './offlineCache';
@@ -21,7 +21,7 @@ beforeEach(() => {
   jest.spyOn(Date, 'now').mockImplementation(() => currentTime);
 });
 
-function loadEntry(id, queryFn = async () => id, options = keepOffline(3)) {
+function loadEntry(id, queryFn = async () => id, options = buildOfflineOptions(3)) {
   currentTime += 60_000;
   return queryClient.prefetchQuery({ queryKey: ['entry', id], queryFn, ...options });
 }

@@ -14,16 +14,20 @@ export const MAX_CACHE_CHARACTER_COUNT = 1_000_000;
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { maxOfflineEntryCount?: number };
+    queryMeta: { maxOfflineEntryCount?: number; redactData?: (data: never) => unknown };
   }
 }
 
 /**
  * Query options that keep a query's data across restarts. Of the queries that share the first
- * element of their key, the newest `maxOfflineEntryCount` are kept.
+ * element of their key, the newest `maxOfflineEntryCount` are kept. `redactData` returns what to
+ * store in place of data that must stay in memory.
  */
-export function keepOffline(maxOfflineEntryCount: number): { gcTime: number; meta: QueryMeta } {
-  return { gcTime: Infinity, meta: { maxOfflineEntryCount } };
+export function buildOfflineOptions(
+  maxOfflineEntryCount: number,
+  redactData?: QueryMeta['redactData'],
+): { gcTime: number; meta: QueryMeta } {
+  return { gcTime: Infinity, meta: { maxOfflineEntryCount, redactData } };
 }
 
 function compareNewestFirst(first: Pick<Query, 'state'>, second: Pick<Query, 'state'>): number {
@@ -48,7 +52,14 @@ function serializeWithinLimit(client: PersistedClient): string {
   const queries = [];
   let characterCount = 0;
   for (const query of [...client.clientState.queries].sort(compareNewestFirst)) {
-    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+    const data = query.meta?.redactData?.(query.state.data as never) ?? query.state.data;
+    const state = {
+      ...query.state,
+      data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    };
     const entry = { ...query, state };
     const entryLength = JSON.stringify(entry).length;
     if (characterCount + entryLength > MAX_CACHE_CHARACTER_COUNT) continue;

@@ -39,6 +39,6 @@ describe('buildAreaShapes', () => {
       index === 0 || index === 199 ? 51 : 51 + (index % 2 ? 0.1 : -0.1),
     ]);
 
-    expect(buildAreaShapes({ type: 'polygon', polygon }).length).toBeLessThanOrEqual(24);
+    expect(buildAreaShapes({ type: 'polygon', polygon })).toHaveLength(24);
   });
 });

@@ -45,9 +45,14 @@ export async function restoreLanguage(): Promise<void> {
   });
 }
 
+/** Android keeps the app running when the device's language changes. */
+export async function refreshLanguage(): Promise<void> {
+  if (resolveLanguage() !== i18next.language) await changeLanguage(resolveLanguage());
+}
+
 export async function chooseLanguage(chosenLanguage: Language | null): Promise<void> {
   useLanguageStore.setState({ chosenLanguage });
-  await changeLanguage(resolveLanguage());
+  await refreshLanguage();
 }
 
 export function getLanguage(): Language {

@@ -3,3 +3,4 @@ export * from './navigation';
 export * from './useBackButton';
 export * from './useOnForeground';
 export * from './persistence';
+export * from './text';

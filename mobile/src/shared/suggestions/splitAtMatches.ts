@@ -1,6 +1,6 @@
 const MIN_WORD_LENGTH = 2;
-const WORD = /[0-9a-zß-öø-ÿ]+/g;
-const VARIABLE_SPELLING = /ae|oe|ue|ss|[aouäöüß]/g;
+const WORD_PATTERN = /[0-9a-zß-öø-ÿ]+/g;
+const VARIABLE_SPELLING_PATTERN = /ae|oe|ue|ss|[aouäöüß]/g;
 /** The spellings of a name that each typed spelling finds. */
 const SPELLING_PATTERNS: Record<string, string> = {
   a: '[aä]',
@@ -22,14 +22,17 @@ interface TextPart {
 }
 
 function buildWordPattern(word: string): string {
-  const pattern = word.replace(VARIABLE_SPELLING, (typed) => SPELLING_PATTERNS[typed] ?? typed);
-  // A single letter occurs all over a name, so it only counts at the start.
+  const pattern = word.replace(
+    VARIABLE_SPELLING_PATTERN,
+    (typed) => SPELLING_PATTERNS[typed] ?? typed,
+  );
+  // A single letter matches at many indexes, so it only counts at the start.
   return word.length < MIN_WORD_LENGTH ? `^${pattern}` : pattern;
 }
 
 /** Splits `text` into the parts that a word of `query` matches, and the parts between them. */
 export function splitAtMatches(text: string, query: string): TextPart[] {
-  const words = query.normalize('NFC').toLowerCase().match(WORD);
+  const words = query.normalize('NFC').toLowerCase().match(WORD_PATTERN);
   if (!words) return [{ text, isMatch: false }];
   const patterns = words
     .sort((first, second) => second.length - first.length)

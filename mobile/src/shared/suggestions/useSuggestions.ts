@@ -1,4 +1,10 @@
-import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query';
+import {
+  type FetchQueryOptions,
+  keepPreviousData,
+  type QueryKey,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
 /** The limit of the API for `q`. */
@@ -12,6 +18,8 @@ export interface Suggestions<Data> {
   isLoading: boolean;
   error: Error | null;
   retry: () => void;
+  /** Skips the debounce. Resolves to null for blank text and after a failure. */
+  loadNow: () => Promise<Data | null>;
 }
 
 /** Loads suggestions once typing pauses. Each text has its own query, so responses cannot race. */
@@ -22,13 +30,20 @@ export function useSuggestions<Data>(
 ): Suggestions<Data> {
   const currentText = text.trim();
   const [q] = useDebounce(currentText, DEBOUNCE_MS);
-  const { data, isFetching, error, refetch } = useQuery({
-    queryKey: [...keyPrefix, q],
+  const queryClient = useQueryClient();
+  const buildQuery = (queryText: string): FetchQueryOptions<Data | null> => ({
+    queryKey: [...keyPrefix, queryText],
     // Blank text resolves to null, or the next text would start with outdated suggestions.
-    queryFn: ({ signal }) => (q ? loadSuggestions(q, signal) : null),
+    queryFn: ({ signal }) => (queryText ? loadSuggestions(queryText, signal) : null),
+  });
+  const { data, isFetching, error, refetch } = useQuery({
+    ...buildQuery(q),
     placeholderData: keepPreviousData,
   });
-  const retry = (): void => void refetch();
-  if (!currentText) return { data: undefined, isLoading: false, error: null, retry };
-  return { data: data ?? undefined, isLoading: isFetching || q !== currentText, error, retry };
+  const actions = {
+    retry: () => void refetch(),
+    loadNow: () => queryClient.ensureQueryData(buildQuery(currentText)).catch(() => null),
+  };
+  if (!currentText) return { data: undefined, isLoading: false, error: null, ...actions };
+  return { data: data ?? undefined, isLoading: isFetching || q !== currentText, error, ...actions };
 }

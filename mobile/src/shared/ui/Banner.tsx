@@ -1,11 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinParts } from '../lib';
 import { radius, shadows, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
-interface BannerProps {
+/** A wide `action` moves to its own row rather than leave the texts less than this. */
+const MIN_TEXT_WIDTH = 140;
+
+export interface BannerProps {
   icon: IconName;
   title: string;
   message?: string;
@@ -27,6 +32,7 @@ export function Banner({
   const { colors, tones } = useTheme();
   const { container, text } = tones[tone];
   const backgroundColor = isFloating && tone === 'neutral' ? colors.surfaceRaised : container;
+  useAnnouncement(joinParts([title, message]));
   return (
     <View
       role="alert"
@@ -44,7 +50,7 @@ export function Banner({
           </Text>
         ) : null}
       </View>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -53,12 +59,16 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 10,
     minHeight: 48,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
     borderRadius: radius.control,
   },
   floating: { boxShadow: shadows.floating },
-  texts: { flex: 1, paddingVertical: spacing.sm },
+  texts: { flex: 1, minWidth: MIN_TEXT_WIDTH, paddingVertical: spacing.xxs },
+  action: { marginLeft: 'auto' },
 });

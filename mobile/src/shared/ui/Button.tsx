@@ -3,7 +3,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 
 import { type ColorName, defineStyles, radius, shadows, sizes, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const CONTENT_COLORS = {
@@ -28,6 +28,8 @@ export interface ButtonProps {
   isLoading?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
+  /** For a button in a bar that cannot grow. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ export function Button({
   disabled = false,
   isLoading = false,
   accessibilityLabel = label,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -64,6 +67,7 @@ export function Button({
         variant={size === 'large' ? 'bodyStrong' : 'label'}
         color={contentColor}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { sizes } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" size={sizes.iconSmall} color="error" />

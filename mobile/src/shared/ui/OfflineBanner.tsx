@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../i18n';
-import { sizes } from '../theme';
-import { Banner } from './Banner';
-import { IconButton } from './IconButton';
+import { RetryBanner } from './RetryBanner';
 
 interface OfflineBannerProps {
   /** When the data on screen was loaded, in epoch milliseconds. */
@@ -24,7 +22,7 @@ export function OfflineBanner({
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   return (
-    <Banner
+    <RetryBanner
       icon="cloud-off-outline"
       title={
         dataUpdatedAt
@@ -33,15 +31,7 @@ export function OfflineBanner({
       }
       message={message}
       isFloating={isFloating}
-      action={
-        <IconButton
-          icon="refresh"
-          label={t('common.retry')}
-          color="warning"
-          iconSize={sizes.iconMedium}
-          onPress={() => void queryClient.refetchQueries({ type: 'active' })}
-        />
-      }
+      onRetry={() => void queryClient.refetchQueries({ type: 'active' })}
     />
   );
 }

@@ -17,6 +17,20 @@ import { durationsMs, useTheme } from '../theme';
 
 const useOverlayCount = create<number>(() => 0);
 
+/** Registers an overlay, which Android's back button closes. Returns whether to render it. */
+export function useOverlay(onClose: () => void): boolean {
+  // A screen that opens above the overlay's own, such as sign-in, must not be covered by it.
+  const isVisible = useIsFocused();
+  useBackButton(isVisible, onClose);
+  useEffect(() => {
+    if (!isVisible) return;
+    Keyboard.dismiss();
+    useOverlayCount.setState((count) => count + 1);
+    return () => useOverlayCount.setState((count) => count - 1);
+  }, [isVisible]);
+  return isVisible;
+}
+
 interface OverlayProps {
   label: string;
   onClose: () => void;
@@ -27,15 +41,7 @@ interface OverlayProps {
 /** A scrim above the whole app. It is a portal and not a native modal, so toasts stay on top. */
 export function Overlay({ label, onClose, children, style }: OverlayProps): ReactElement | null {
   const { colors } = useTheme();
-  // A screen that opens above the overlay's own, such as sign-in, must not be covered by it.
-  const isVisible = useIsFocused();
-  useBackButton(isVisible, onClose);
-  useEffect(() => {
-    if (!isVisible) return;
-    Keyboard.dismiss();
-    useOverlayCount.setState((count) => count + 1);
-    return () => useOverlayCount.setState((count) => count - 1);
-  }, [isVisible]);
+  const isVisible = useOverlay(onClose);
   if (!isVisible) return null;
   return (
     <Portal>

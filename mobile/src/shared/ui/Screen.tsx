@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, sizes, spacing, useTheme } from '../theme';
 
 /** Keeps a focused input and its error message above the action bar, which follows the keyboard. */
-const KEYBOARD_CLEARANCE = sizes.actionBar + spacing.xxxl;
+const KEYBOARD_BOTTOM_OFFSET = sizes.actionBar + spacing.xxxl;
 
 interface ScreenProps {
   /** A `NavigationBar`, or a `TabHeader` on a tab's root. */
@@ -45,7 +45,7 @@ export function ScreenScrollView({
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

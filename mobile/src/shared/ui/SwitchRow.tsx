@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET_X = 20;
 
 interface SwitchRowProps {
   label: string;
@@ -31,7 +31,7 @@ export function SwitchRow({
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: durationsMs.fast }) },
+      { translateX: withTiming(isOn ? THUMB_OFFSET_X : 0, { duration: durationsMs.fast }) },
     ],
   }));
   return (

@@ -8,6 +8,12 @@ import { type ColorName, type TextVariant, typography, useTheme } from '../theme
 export const MAX_FONT_SCALE = 2;
 /** For labels in bars and tiles whose width cannot grow. */
 export const COMPACT_FONT_SCALE = 1.2;
+/** Props for a text that shrinks to stay on one line of a bar or tile. */
+export const SINGLE_LINE_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+};
 
 interface TextProps extends NativeTextProps {
   children: ReactNode;

@@ -19,6 +19,7 @@ export * from './NavigationBar';
 export * from './OfflineBanner';
 export * from './Overlay';
 export * from './PickerSheet';
+export * from './RetryBanner';
 export * from './Screen';
 export * from './ScrollingRow';
 export * from './Section';

@@ -6,9 +6,9 @@ import { FILTER_DEFINITIONS } from './definitions';
 import type { FilterDefinition } from './types';
 
 /** An empty list, a range without bounds and a switch that is off set no condition. */
-function setsCondition(value: unknown): boolean {
+function isActiveFilterValue(value: unknown): boolean {
   if (value === undefined || value === null || value === false) return false;
-  return typeof value !== 'object' || Object.values(value).some(setsCondition);
+  return typeof value !== 'object' || Object.values(value).some(isActiveFilterValue);
 }
 
 /** Returns the filters that restrict `categories`, POI proximity included. */
@@ -18,7 +18,7 @@ export function listActiveFilters(
 ): FilterDefinition[] {
   return [...categories, 'maxPoiKm' as const]
     .flatMap((group) => FILTER_DEFINITIONS[group])
-    .filter(({ path }) => setsCondition(get(filters, path)));
+    .filter(({ path }) => isActiveFilterValue(get(filters, path)));
 }
 
 function pickFilters(filters: Filters, definitions: FilterDefinition[]): Filters {

@@ -1,6 +1,6 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
-import { getListing, keepOffline, type ListingDetail, RequestFailure } from '@/shared/api';
+import { getListing, buildOfflineOptions, type ListingDetail, RequestFailure } from '@/shared/api';
 
 const MAX_OFFLINE_LISTING_COUNT = 100;
 /** `within` and `clusters` are other routes under /listings. */
@@ -19,6 +19,6 @@ export function buildListingQuery(listingId: string): UseQueryOptions<ListingDet
   return {
     queryKey: ['listing', listingId],
     queryFn: ({ signal }) => fetchListing(listingId, signal),
-    ...keepOffline(MAX_OFFLINE_LISTING_COUNT),
+    ...buildOfflineOptions(MAX_OFFLINE_LISTING_COUNT),
   };
 }

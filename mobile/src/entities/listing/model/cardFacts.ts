@@ -18,30 +18,30 @@ interface KeyFigure {
   caption?: string;
 }
 
-function describeArea(areaM2: number | null, caption: string): KeyFigure | null {
+function buildAreaFigure(areaM2: number | null, caption: string): KeyFigure | null {
   return areaM2 === null ? null : { value: formatArea(areaM2), caption };
 }
 
-/** Returns the one figure that best sizes up a listing, or null if none is known. */
+/** Returns the primary figure of a listing, or null if none is known. */
 export function getKeyFigure({ facts, site }: ListingPreview): KeyFigure | null {
   switch (facts.category) {
     case 'park':
       return (
-        describeArea(facts.freeAreaM2, t('listing.figure.free')) ??
-        describeArea(facts.totalAreaM2, t('listing.figure.total')) ??
+        buildAreaFigure(facts.freeAreaM2, t('listing.figure.free')) ??
+        buildAreaFigure(facts.totalAreaM2, t('listing.figure.total')) ??
         (site.tradeTaxRate === null
           ? null
           : { value: formatPercent(site.tradeTaxRate), caption: t('listing.figure.tradeTax') })
       );
     case 'property':
-      return describeArea(facts.hallAreaM2, t('listing.figure.hall'));
+      return buildAreaFigure(facts.hallAreaM2, t('listing.figure.hall'));
     case 'provider':
       return facts.services.length === 0
         ? null
         : { value: t('listing.figure.services', { count: facts.services.length }) };
     case 'warehouse':
       return facts.freePallets === null
-        ? describeArea(facts.freeM2, t('listing.figure.free'))
+        ? buildAreaFigure(facts.freeM2, t('listing.figure.free'))
         : { value: formatNumber(facts.freePallets), caption: t('listing.figure.freePallets') };
   }
 }

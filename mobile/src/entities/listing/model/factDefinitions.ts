@@ -30,15 +30,15 @@ interface FactDefinition<Value> {
   isOnRequest?: (values: FactValues) => boolean;
 }
 
-function preferHighest(value: number | boolean): number {
+function scoreByMaximum(value: number | boolean): number {
   return Number(value);
 }
 
-function preferLowest(value: number): number {
+function scoreByMinimum(value: number): number {
   return -value;
 }
 
-function preferEarliest({ date, isImmediate }: Availability): number {
+function scoreByEarliestDate({ date, isImmediate }: Availability): number {
   return isImmediate ? 0 : -Date.parse(date);
 }
 
@@ -55,15 +55,15 @@ export function formatFlag(flag: boolean): string {
 }
 
 function defineFlag(icon: IconName): FactDefinition<boolean> {
-  return { icon, format: formatFlag, score: preferHighest };
+  return { icon, format: formatFlag, score: scoreByMaximum };
 }
 
 function defineDistance(icon: IconName): FactDefinition<number> {
-  return { icon, format: formatDistance, score: preferLowest };
+  return { icon, format: formatDistance, score: scoreByMinimum };
 }
 
 function definePrice(format: (amount: number) => string): FactDefinition<number> {
-  return { icon: 'currency-eur', format, score: preferLowest };
+  return { icon: 'currency-eur', format, score: scoreByMinimum };
 }
 
 /** Exposé, comparison table and PDF all show a fact as defined here, labelled `detail.fact.<key>`. */
@@ -71,8 +71,8 @@ export const FACT_DEFINITIONS: {
   [Key in FactKey]: FactDefinition<NonNullable<FactValues[Key]>>;
 } = {
   totalAreaM2: { icon: 'select-all', format: formatArea },
-  freeAreaM2: { icon: 'texture-box', format: formatArea, score: preferHighest },
-  largestPlotM2: { icon: 'vector-square', format: formatArea, score: preferHighest },
+  freeAreaM2: { icon: 'texture-box', format: formatArea, score: scoreByMaximum },
+  largestPlotM2: { icon: 'vector-square', format: formatArea, score: scoreByMaximum },
   minDivisibleM2: { icon: 'view-grid-outline', format: formatArea },
   landUse: {
     icon: 'factory',
@@ -80,15 +80,19 @@ export const FACT_DEFINITIONS: {
   },
   planStatus: { icon: 'map-check-outline', format: (status) => t(`listing.planStatus.${status}`) },
   siteCoverageRatio: { icon: 'floor-plan', format: (ratio) => formatNumber(ratio, 2, 1) },
-  maxBuildingHeightM: { icon: 'arrow-expand-vertical', format: formatHeight, score: preferHighest },
+  maxBuildingHeightM: {
+    icon: 'arrow-expand-vertical',
+    format: formatHeight,
+    score: scoreByMaximum,
+  },
   operation247: defineFlag('clock-outline'),
   utilitiesConnected: defineFlag('transmission-tower'),
   landPricePerM2: { ...definePrice(formatEuroPerM2), isOnRequest: () => true },
 
-  hallAreaM2: { icon: 'texture-box', format: formatArea, score: preferHighest },
+  hallAreaM2: { icon: 'texture-box', format: formatArea, score: scoreByMaximum },
   officeAreaM2: { icon: 'desk', format: formatArea },
-  ceilingHeightM: { icon: 'arrow-expand-vertical', format: formatHeight, score: preferHighest },
-  docks: { icon: 'garage-variant', format: formatNumber, score: preferHighest },
+  ceilingHeightM: { icon: 'arrow-expand-vertical', format: formatHeight, score: scoreByMaximum },
+  docks: { icon: 'garage-variant', format: formatNumber, score: scoreByMaximum },
   sprinkler: defineFlag('sprinkler-fire'),
   heated: defineFlag('radiator'),
   floorLoadTPerM2: { icon: 'weight', format: (load) => formatQuantity(load, 't/m²') },
@@ -99,7 +103,7 @@ export const FACT_DEFINITIONS: {
     icon: 'calendar-check-outline',
     format: ({ date, isImmediate }) =>
       isImmediate ? t('detail.value.immediately') : formatDate(date),
-    score: preferEarliest,
+    score: scoreByEarliestDate,
     isOnRequest: () => true,
   },
   rentPerM2: {
@@ -114,19 +118,19 @@ export const FACT_DEFINITIONS: {
   monthlyRentEur: definePrice(formatEuro),
   monthlyCostEur: definePrice(formatEuro),
 
-  serviceCount: { icon: 'format-list-checks', format: formatNumber, score: preferHighest },
-  sites: { icon: 'map-marker-multiple-outline', format: formatNumber, score: preferHighest },
+  serviceCount: { icon: 'format-list-checks', format: formatNumber, score: scoreByMaximum },
+  sites: { icon: 'map-marker-multiple-outline', format: formatNumber, score: scoreByMaximum },
   employeeCount: { icon: 'account-group-outline', format: formatNumber },
-  warehouseAreaM2: { icon: 'texture-box', format: formatArea, score: preferHighest },
+  warehouseAreaM2: { icon: 'texture-box', format: formatArea, score: scoreByMaximum },
 
-  freePallets: { icon: 'shipping-pallet', format: formatNumber, score: preferHighest },
+  freePallets: { icon: 'shipping-pallet', format: formatNumber, score: scoreByMaximum },
   totalPallets: { icon: 'forklift', format: formatNumber },
-  freeM2: { icon: 'texture-box', format: formatArea, score: preferHighest },
+  freeM2: { icon: 'texture-box', format: formatArea, score: scoreByMaximum },
   tempZone: { icon: 'thermometer', format: (zone) => t(`listing.tempZone.${zone}`) },
   minTermMonths: {
     icon: 'calendar-blank-outline',
     format: (count) => t('detail.value.months', { count }),
-    score: preferLowest,
+    score: scoreByMinimum,
   },
   palletPricePerMonth: {
     ...definePrice((amount) => formatEuro(amount, 2)),
@@ -140,8 +144,8 @@ export const FACT_DEFINITIONS: {
   railKm: defineDistance(POI_ICONS.rail),
   portKm: defineDistance(POI_ICONS.port),
 
-  tradeTaxRate: { icon: 'percent-outline', format: formatPercent, score: preferLowest },
-  propertyTaxRate: { icon: 'percent-outline', format: formatPercent, score: preferLowest },
+  tradeTaxRate: { icon: 'percent-outline', format: formatPercent, score: scoreByMinimum },
+  propertyTaxRate: { icon: 'percent-outline', format: formatPercent, score: scoreByMinimum },
   districtPopulation: { icon: 'account-group-outline', format: formatNumber },
   unemploymentRate: { icon: 'briefcase-outline', format: formatPercent },
   averageWageEur: { icon: 'cash-multiple', format: formatEuro },

@@ -1,15 +1,13 @@
 import { type QueryClient, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { keepOffline, listOrders, type SearchOrder } from '@/shared/api';
-
-const ORDERS_KEY = 'user-orders';
+import { buildOfflineOptions, listOrders, type SearchOrder, ORDERS_KEY } from '@/shared/api';
 
 /** Returns the user's search orders, newest first. A guest has no `data`. */
 export function useOrders(userId: string | undefined): UseQueryResult<SearchOrder[]> {
   return useQuery({
     queryKey: [ORDERS_KEY, userId],
     queryFn: userId ? async ({ signal }) => (await listOrders({ signal })).items : skipToken,
-    ...keepOffline(1),
+    ...buildOfflineOptions(1),
   });
 }
 

@@ -1,10 +1,17 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Coordinate, SearchRequest } from '@/shared/api';
-import { fillPolygon, isInsideRegion, measureDistanceKm } from '@/shared/geo';
+import { fillPolygon, isInsideRegion } from '@/shared/geo';
 
 import { buildKeyPrefix, LISTING_PAGES_KEY, type ListingPages } from './listingPages';
-import { collectListings, countByCategory, mergePages, type ResultSet } from '../model/resultSet';
+import {
+  collectListings,
+  countByCategory,
+  measureListings,
+  mergePages,
+  type ResultSet,
+  sortByDistance,
+} from '../model/resultSet';
 
 interface CacheEntry<Data> {
   data: Data;
@@ -31,20 +38,18 @@ export function findLastResults(queryClient: QueryClient): ResultSet | undefined
 /** Tests the listings cached for the same categories, text and filters against a drawn region. */
 export function searchCachedRegion(
   queryClient: QueryClient,
-  request: SearchRequest & { origin: Coordinate },
+  request: SearchRequest,
+  origin: Coordinate,
 ): ResultSet | undefined {
   const entries = findCacheEntries<ListingPages>(queryClient, buildKeyPrefix(request));
   const [oldestEntry] = entries;
   if (request.area?.type !== 'polygon' || !oldestEntry) return undefined;
 
   const region = fillPolygon(request.area.polygon);
-  const items = collectListings(entries.flatMap((entry) => entry.data.pages))
-    .filter(({ lon, lat }) => isInsideRegion([lon, lat], region))
-    .map((listing) => ({
-      ...listing,
-      distanceKm: measureDistanceKm(request.origin, [listing.lon, listing.lat]),
-    }))
-    .sort((first, second) => first.distanceKm - second.distanceKm);
+  const listings = collectListings(entries.flatMap((entry) => entry.data.pages)).filter(
+    ({ lon, lat }) => isInsideRegion([lon, lat], region),
+  );
+  const items = sortByDistance(measureListings(listings, origin));
   return {
     items,
     totalCount: items.length,

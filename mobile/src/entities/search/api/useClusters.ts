@@ -1,4 +1,10 @@
-import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  hashKey,
+  keepPreviousData,
+  skipToken,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import {
@@ -6,7 +12,7 @@ import {
   type ClusterList,
   type ClusterRequest,
   getClusters,
-  keepOffline,
+  buildOfflineOptions,
 } from '@/shared/api';
 
 import { findCacheEntries } from './cachedResults';
@@ -20,24 +26,42 @@ const NO_CLUSTERS: Cluster[] = [];
 
 export type ClusterView = Pick<ClusterRequest, 'bbox' | 'zoom'>;
 
+interface ClusterResults {
+  clusters: Cluster[];
+  hasFailed: boolean;
+}
+
 /** Returns the markers of the current search. They come from the cache when `resultSet` does. */
-export function useClusters(view: ClusterView | null, resultSet: ResultSet | undefined): Cluster[] {
+export function useClusters(
+  view: ClusterView | null,
+  resultSet: ResultSet | undefined,
+): ClusterResults {
   const queryClient = useQueryClient();
   const scope = useSearchStore((state) => state.scope);
   // The viewport is not sent as the area, so that clusters stay the same while the user pans.
   const criteria = { ...useSearchCriteria(), area: getFixedArea(scope) };
-  const { data } = useQuery({
-    queryKey: [CLUSTERS_KEY, criteria, view],
+  const { data, isError } = useQuery({
+    queryKey: [CLUSTERS_KEY, hashKey([criteria]), view],
     queryFn: view ? ({ signal }) => getClusters({ ...criteria, ...view }, { signal }) : skipToken,
     placeholderData: keepPreviousData,
-    ...keepOffline(OFFLINE_VIEW_COUNT),
+    ...buildOfflineOptions(OFFLINE_VIEW_COUNT),
   });
-  return useMemo(() => {
-    if (resultSet?.source === 'cachedRegion') return resultSet.items.map(convertToCluster);
-    if (data || resultSet?.source !== 'cache') return data?.clusters ?? NO_CLUSTERS;
+  const regionClusters = useMemo(
+    () => resultSet?.source === 'cachedRegion' && resultSet.items.map(convertToCluster),
+    [resultSet],
+  );
+
+  function findCachedClusters(): Cluster[] {
+    // Cached results can be those of other criteria. Results from the server never are.
+    const keyPrefix =
+      resultSet?.source === 'cache' ? [CLUSTERS_KEY] : [CLUSTERS_KEY, hashKey([criteria])];
     return (
-      findCacheEntries<ClusterList>(queryClient, [CLUSTERS_KEY]).at(-1)?.data.clusters ??
-      NO_CLUSTERS
+      findCacheEntries<ClusterList>(queryClient, keyPrefix).at(-1)?.data.clusters ?? NO_CLUSTERS
     );
-  }, [data, queryClient, resultSet]);
+  }
+
+  return {
+    clusters: regionClusters || (data?.clusters ?? findCachedClusters()),
+    hasFailed: isError && resultSet?.source === 'server',
+  };
 }

@@ -11,7 +11,7 @@ import { MAX_REQUEST_ID_COUNT } from '../model/search';
 import { useSearchCriteria, useSearchStore } from '../model/searchStore';
 
 export interface SearchResults {
-  /** Undefined while loading, and after a failure that the cache cannot make up for. */
+  /** Undefined while loading, and after a failure without a cached fallback. */
   resultSet: ResultSet | undefined;
   origin: DistanceOrigin;
   error: Error | null;
@@ -37,10 +37,9 @@ export function useSearchResults(devicePosition: Coordinate | null): SearchResul
     () => ({
       ...criteria,
       sort,
-      origin: origin.coordinate,
-      priorityIds: newListingIds.slice(0, MAX_REQUEST_ID_COUNT),
+      priorityIds: sort === 'distance' ? newListingIds.slice(0, MAX_REQUEST_ID_COUNT) : [],
     }),
-    [criteria, sort, origin, newListingIds],
+    [criteria, sort, newListingIds],
   );
 
   const {
@@ -51,7 +50,7 @@ export function useSearchResults(devicePosition: Coordinate | null): SearchResul
     hasNextPage,
     isFetchNextPageError,
     fetchNextPage,
-  } = useListingPages(request);
+  } = useListingPages(request, origin);
   const [dismissedError, setDismissedError] = useState<Error | null>(null);
 
   const resultSet = useMemo(() => {
@@ -60,7 +59,7 @@ export function useSearchResults(devicePosition: Coordinate | null): SearchResul
     if (!error) return undefined;
     const acceptsLastResults = !isOnline || error === dismissedError;
     return (
-      searchCachedRegion(queryClient, request) ??
+      searchCachedRegion(queryClient, request, origin.coordinate) ??
       (acceptsLastResults ? findLastResults(queryClient) : undefined)
     );
   }, [
@@ -70,6 +69,7 @@ export function useSearchResults(devicePosition: Coordinate | null): SearchResul
     error,
     isFetchNextPageError,
     isOnline,
+    origin,
     queryClient,
     request,
   ]);

@@ -1,4 +1,11 @@
-import type { CategoryCounts, Cluster, ListingPage, ListingSummary } from '@/shared/api';
+import type {
+  CategoryCounts,
+  Cluster,
+  Coordinate,
+  ListingPage,
+  ListingSummary,
+} from '@/shared/api';
+import { measureDistanceKm } from '@/shared/geo';
 
 export interface ResultSet extends Omit<ListingPage, 'page'> {
   /** `cachedRegion` is the cached listings inside a drawn region, so it may be incomplete. */
@@ -20,6 +27,22 @@ export function mergePages(
 ): ResultSet | undefined {
   const lastPage = pages.at(-1);
   return lastPage && { ...lastPage, items: collectListings(pages), source, loadedAt };
+}
+
+type MeasuredListing = ListingSummary & { distanceKm: number };
+
+export function measureListings(
+  listings: readonly ListingSummary[],
+  origin: Coordinate,
+): MeasuredListing[] {
+  return listings.map((listing) => ({
+    ...listing,
+    distanceKm: measureDistanceKm(origin, [listing.lon, listing.lat]),
+  }));
+}
+
+export function sortByDistance(listings: readonly MeasuredListing[]): MeasuredListing[] {
+  return [...listings].sort((first, second) => first.distanceKm - second.distanceKm);
 }
 
 type ListingPin = Pick<ListingSummary, 'id' | 'category' | 'lon' | 'lat'>;

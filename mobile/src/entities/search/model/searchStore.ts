@@ -16,7 +16,7 @@ interface SearchState extends Search {
   sort: Sort;
   /** The uncovered part of the map. It is null until the map has first been positioned. */
   viewport: Bbox | null;
-  /** The new matches of the search order that was just opened. They are listed first. */
+  /** The new matches of the search order that was just opened. They lead the default sort order. */
   newListingIds: string[];
   /** Set by `startSearch`. The map fits its camera, moves its sheet, and resets it to null. */
   requestedView: ResultView | null;
@@ -44,14 +44,22 @@ export const useSearchStore = create<SearchState>()(
   }),
 );
 
+const SEARCH_KEYS: (keyof Search)[] = ['categories', 'scope', 'q', 'filters'];
+
 /** Changes the search, and leaves camera and sheet where they are. */
 export function updateSearch(changes: Partial<SearchState>): void {
-  useSearchStore.setState(changes);
+  const changesCriteria = SEARCH_KEYS.some((key) => key in changes);
+  useSearchStore.setState(changesCriteria ? { newListingIds: [], ...changes } : changes);
+}
+
+/** Returns to all listings in the part of the map that is shown. */
+export function resetSearch(): void {
+  useSearchStore.setState(({ viewport }) => ({ ...INITIAL_STATE, viewport }));
 }
 
 /** Changes the search and shows it on the map tab, with the camera fitted to its scope. */
 export function startSearch(changes: Partial<SearchState>, requestedView: ResultView): void {
-  updateSearch({ newListingIds: [], ...changes, requestedView });
+  updateSearch({ ...changes, requestedView });
   openTab('/');
 }
 

@@ -2,7 +2,7 @@ import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { useIsOnline } from '@/shared/api';
+import { FAVOURITES_KEY, ORDERS_KEY, useIsOnline } from '@/shared/api';
 
 import { type LiveEventType, subscribeToEvents } from './eventSocket';
 import { getQueryUserId } from './userQueries';
@@ -22,7 +22,7 @@ export function useLiveEvents(): void {
   const isOnline = useIsOnline();
   const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
   const refetchFavourites = useDebouncedCallback(
-    () => void queryClient.invalidateQueries({ queryKey: ['user-favourites'] }),
+    () => void queryClient.invalidateQueries({ queryKey: [FAVOURITES_KEY] }),
     FAVOURITES_DEBOUNCE_MS,
     { leading: true },
   );
@@ -32,7 +32,7 @@ export function useLiveEvents(): void {
       case 'favourites_changed':
         return refetchFavourites();
       case 'orders_changed':
-        return void queryClient.invalidateQueries({ queryKey: ['user-orders'] });
+        return void queryClient.invalidateQueries({ queryKey: [ORDERS_KEY] });
       // After `unauthorized`, the refetch gets the 401 that leads to sign-in.
       case 'ready':
       case 'unauthorized':

@@ -21,7 +21,7 @@ export const useSessionStore = create<SessionState>(() => ({
 
 let secureStore: SecureStoreService | undefined;
 
-/** Token and user share one value, so that a kill cannot pair a token with another user. */
+/** Token and user share one value, so that a crash cannot pair a token with another user. */
 function saveState(changes: Partial<SessionState>): void {
   useSessionStore.setState(changes);
   void secureStore?.setItem(SESSION_KEY, JSON.stringify(useSessionStore.getState()));

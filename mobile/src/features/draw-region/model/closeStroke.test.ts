@@ -4,8 +4,8 @@ import { closeStroke, MAX_POLYGON_VERTEX_COUNT } from './closeStroke';
 import regionCases from '../../../../../server/tests/fixtures/region-cases.json';
 
 describe('the region cases that the server passes too', () => {
-  it.each(regionCases)('judges $name as $expected', ({ polygon, expected }) => {
-    expect(closeStroke(polygon).problem ?? 'valid').toBe(expected);
+  it.each(regionCases)('classifies $name as $expected', ({ polygon, expected }) => {
+    expect(closeStroke(polygon).errorCode ?? 'valid').toBe(expected);
   });
 
   it.each(regionCases.filter(({ expected }) => expected === 'valid'))(
@@ -21,7 +21,7 @@ describe('the region cases that the server passes too', () => {
 });
 
 describe('closeStroke', () => {
-  it('thins a jagged stroke to the vertex limit', () => {
+  it('simplifies a jagged stroke to the vertex limit', () => {
     const stroke = Array.from({ length: 2000 }, (_, index) => {
       const angle = (2 * Math.PI * index) / 2000;
       const radius = 0.5 + 0.01 * Math.sin(index * index);

@@ -12,8 +12,8 @@ const INITIAL_TOLERANCE_DEGREES = 0.00045;
 /** About a metre, which is also the precision of the fill. */
 const DECIMAL_COUNT = 5;
 
-export type RegionProblem = 'region_too_small' | 'region_too_large';
-type StrokeResult = { polygon: Coordinate[] } | { problem: RegionProblem };
+export type RegionErrorCode = 'region_too_small' | 'region_too_large';
+type StrokeResult = { polygon: Coordinate[] } | { errorCode: RegionErrorCode };
 
 /** The stroke is simplified as a line, because Turf throws on a degenerate polygon. */
 function simplifyStroke(stroke: Coordinate[], tolerance: number): Coordinate[] {
@@ -28,13 +28,13 @@ function simplifyStroke(stroke: Coordinate[], tolerance: number): Coordinate[] {
 
 /** Closes a stroke into the polygon to search in, or names the reason why it is none. */
 export function closeStroke(stroke: Coordinate[]): StrokeResult {
-  if (new Set(stroke.map(String)).size < 3) return { problem: 'region_too_small' };
+  if (new Set(stroke.map(String)).size < 3) return { errorCode: 'region_too_small' };
 
   const polygon = simplifyStroke(stroke, INITIAL_TOLERANCE_DEGREES).map((vertex) =>
     roundCoordinate(vertex, DECIMAL_COUNT),
   );
   const regionKm2 = measureRegionKm2(fillPolygon(polygon));
-  if (regionKm2 < MIN_REGION_KM2) return { problem: 'region_too_small' };
-  if (regionKm2 >= MAX_REGION_KM2) return { problem: 'region_too_large' };
+  if (regionKm2 < MIN_REGION_KM2) return { errorCode: 'region_too_small' };
+  if (regionKm2 >= MAX_REGION_KM2) return { errorCode: 'region_too_large' };
   return { polygon };
 }

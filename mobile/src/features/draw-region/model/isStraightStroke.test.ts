@@ -40,6 +40,6 @@ it.each([
     ],
     false,
   ],
-])('tells whether a stroke of %s is straight', (_name, pairs, expected) => {
+])('detects whether a stroke of %s is straight', (_name, pairs, expected) => {
   expect(isStraightStroke(pairs.map(([x, y]) => ({ x, y })))).toBe(expected);
 });

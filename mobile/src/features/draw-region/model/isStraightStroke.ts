@@ -1,6 +1,6 @@
 import type { Point } from '@/shared/geo';
 
-/** In points. A finger that draws a line strays about this far from it. */
+/** The largest perpendicular deviation of a straight stroke, in points. */
 const MAX_LINE_DEVIATION = 6;
 
 /**

@@ -6,13 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Bbox, Coordinate } from '@/shared/api';
 import { convertViewPoint, type Point, type Size } from '@/shared/geo';
-import { useBackButton } from '@/shared/lib';
 import { useServices } from '@/shared/services';
 import { defineStyles, radius, shadows, spacing } from '@/shared/theme';
-import { Banner, Button, Icon, Text } from '@/shared/ui';
+import { Banner, Button, Icon, Text, useOverlay } from '@/shared/ui';
 
 import { StrokeCanvas } from './StrokeCanvas';
-import { closeStroke, type RegionProblem } from '../model/closeStroke';
+import { closeStroke, type RegionErrorCode } from '../model/closeStroke';
 import { isStraightStroke } from '../model/isStraightStroke';
 
 interface DrawOverlayProps {
@@ -32,24 +31,25 @@ export function DrawOverlay({
   onDrawn,
   onCancel,
   hint,
-}: DrawOverlayProps): ReactElement {
+}: DrawOverlayProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { haptics } = useServices();
-  const [problem, setProblem] = useState<RegionProblem | null>(null);
-  useBackButton(true, onCancel);
+  const [errorCode, setErrorCode] = useState<RegionErrorCode | null>(null);
+  const isVisible = useOverlay(onCancel);
 
   async function finishStroke(points: Point[]): Promise<void> {
-    if (isStraightStroke(points)) return setProblem('region_too_small');
+    if (isStraightStroke(points)) return setErrorCode('region_too_small');
     const bounds = await getMapBounds();
     if (!bounds) return onCancel();
     const result = closeStroke(points.map((point) => convertViewPoint(point, bounds, mapSize)));
-    if ('problem' in result) return setProblem(result.problem);
+    if ('errorCode' in result) return setErrorCode(result.errorCode);
     haptics.playSelection();
     onDrawn(result.polygon);
   }
 
+  if (!isVisible) return null;
   return (
     <Portal>
       <View
@@ -60,17 +60,17 @@ export function DrawOverlay({
       >
         <StrokeCanvas
           size={mapSize}
-          isRejected={problem !== null}
-          onStrokeStart={() => setProblem(null)}
+          isRejected={errorCode !== null}
+          onStrokeStart={() => setErrorCode(null)}
           onStrokeEnd={(points) => void finishStroke(points)}
         />
         <View style={[styles.message, { top: insets.top + spacing.xs }]}>
-          {problem ? (
+          {errorCode ? (
             <Banner
               isFloating
               icon="alert-outline"
-              title={t(`common.failure.${problem}`)}
-              message={t(`map.draw.${problem}`)}
+              title={t(`common.failure.${errorCode}`)}
+              message={t(`map.draw.${errorCode}`)}
             />
           ) : (
             <View style={styles.instruction}>

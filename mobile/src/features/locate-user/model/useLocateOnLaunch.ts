@@ -15,7 +15,7 @@ import { findNearbyBbox } from '../api/findNearbyBbox';
 export function useLocateOnLaunch(showBbox: (bbox: Bbox) => void): void {
   const { location } = useServices();
 
-  const showUnlessSearching = useEffectEvent((bbox: Bbox) => {
+  const showBboxIfMapScope = useEffectEvent((bbox: Bbox) => {
     if (useSearchStore.getState().scope.type === 'map') showBbox(bbox);
   });
 
@@ -23,7 +23,7 @@ export function useLocateOnLaunch(showBbox: (bbox: Bbox) => void): void {
     const isFirstLaunch = useSearchStore.getState().viewport === null;
     void refreshDevicePosition(location, isFirstLaunch).then(async (result) => {
       if (isFirstLaunch && result.status === 'located')
-        showUnlessSearching(await findNearbyBbox(result.position));
+        showBboxIfMapScope(await findNearbyBbox(result.position));
     });
   }, [location]);
 

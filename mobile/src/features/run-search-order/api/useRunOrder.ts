@@ -20,7 +20,7 @@ export function useRunOrder(): UseMutationResult<OpenedSearchOrder, Error, strin
       updateCachedOrders(queryClient, (orders) => upsertOrder(orders, order));
       // Results and pins that were cached before the catalogue changed lack the new listings.
       if (newListingIds.length > 0) void queryClient.invalidateQueries();
-      startSearch({ ...convertToSearch(order), newListingIds }, 'split');
+      startSearch({ ...convertToSearch(order), newListingIds, sort: 'distance' }, 'split');
     },
     onError(error) {
       refreshOrders(queryClient);

@@ -1,4 +1,4 @@
-import { rememberSearch, useRecentSearchStore } from './recentSearches';
+import { addRecentSearch, useRecentSearchStore } from './recentSearches';
 
 const LEIPZIG = { type: 'radius', centre: [12.37, 51.34], radiusKm: 25, label: 'Leipzig' };
 const SEARCH = { categories: ['park'], scope: LEIPZIG, q: '', filters: {} };
@@ -8,9 +8,9 @@ function getSearches() {
   return useRecentSearchStore.getState().searches;
 }
 
-describe('rememberSearch', () => {
+describe('addRecentSearch', () => {
   it('keeps the four newest searches', () => {
-    for (const q of ['a', 'b', 'c', 'd', 'e']) rememberSearch({ ...SEARCH, q });
+    for (const q of ['a', 'b', 'c', 'd', 'e']) addRecentSearch({ ...SEARCH, q });
 
     expect(getSearches().map(({ q }) => q)).toEqual(['e', 'd', 'c', 'b']);
   });
@@ -18,8 +18,8 @@ describe('rememberSearch', () => {
   it('replaces a search with its refinement', () => {
     const refinedSearch = { ...SEARCH, scope: { ...LEIPZIG, radiusKm: 50 } };
 
-    rememberSearch(SEARCH);
-    rememberSearch(refinedSearch);
+    addRecentSearch(SEARCH);
+    addRecentSearch(refinedSearch);
 
     expect(getSearches()).toEqual([refinedSearch]);
   });
@@ -29,19 +29,19 @@ describe('rememberSearch', () => {
     { type: 'viewport', bbox: VIEWPORT },
     { type: 'radius', centre: [7.47, 51.51], radiusKm: 25 },
   ])('ignores a $type scope without a place name', (scope) => {
-    rememberSearch({ ...SEARCH, scope, q: 'hafen' });
+    addRecentSearch({ ...SEARCH, scope, q: 'hafen' });
 
     expect(getSearches()).toEqual([]);
   });
 
   it('ignores a nationwide search without criteria', () => {
-    rememberSearch({ ...SEARCH, scope: { type: 'nationwide' } });
+    addRecentSearch({ ...SEARCH, scope: { type: 'nationwide' } });
 
     expect(getSearches()).toEqual([]);
   });
 
   it('does not store the viewport of the search state', () => {
-    rememberSearch({ ...SEARCH, viewport: VIEWPORT });
+    addRecentSearch({ ...SEARCH, viewport: VIEWPORT });
 
     expect(getSearches()).toEqual([SEARCH]);
   });

@@ -26,15 +26,15 @@ export function getSearchKey({ categories, q, scope }: Search): string {
 }
 
 /** An area without a place name would mean nothing in the list, and can reveal the device position. */
-function isRememberable({ scope, q, filters }: Search): boolean {
+function isStorableSearch({ scope, q, filters }: Search): boolean {
   if (scope.type === 'radius') return scope.label !== undefined;
   return scope.type === 'nationwide' && (q !== '' || Object.keys(filters).length > 0);
 }
 
-export function rememberSearch({ categories, scope, q, filters }: Search): void {
+export function addRecentSearch({ categories, scope, q, filters }: Search): void {
   // The argument may be the whole search state, whose viewport surrounds the device.
   const search = { categories, scope, q, filters };
-  if (!isRememberable(search)) return;
+  if (!isStorableSearch(search)) return;
   useRecentSearchStore.setState(({ searches }) => {
     const otherSearches = searches.filter((other) => getSearchKey(other) !== getSearchKey(search));
     return { searches: [search, ...otherSearches].slice(0, MAX_RECENT_SEARCH_COUNT) };

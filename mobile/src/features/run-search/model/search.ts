@@ -10,7 +10,7 @@ import {
 } from '@/entities/search';
 import { CATEGORIES, type Category } from '@/shared/api';
 
-import { rememberSearch } from './recentSearches';
+import { addRecentSearch } from './recentSearches';
 
 const NATIONWIDE: SearchScope = { type: 'nationwide' };
 
@@ -39,6 +39,6 @@ export function convertToCriteria({ categories, scope, q, filters }: Search): Cr
 
 /** Adds `search` to the recent searches, and shows its results: an area on the map, Germany as a list. */
 export function runSearch(search: Search): void {
-  rememberSearch(search);
+  addRecentSearch(search);
   startSearch(search, search.scope.type === 'nationwide' ? 'list' : 'split');
 }

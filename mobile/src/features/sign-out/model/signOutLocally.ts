@@ -1,11 +1,9 @@
 import { discardPendingChanges } from '@/entities/favourite';
-import { updateSearch } from '@/entities/search';
 import { endSignInFlow, setSession } from '@/entities/session';
 
-/** Needs no network. The server's session and the user's cached queries go in the background. */
+/** Needs no network. The server's session and the user's other data are removed asynchronously. */
 export function signOutLocally(userId: string): void {
   setSession(null);
   endSignInFlow();
   discardPendingChanges(userId);
-  updateSearch({ newListingIds: [] });
 }

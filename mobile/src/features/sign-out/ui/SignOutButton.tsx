@@ -12,7 +12,7 @@ interface SignOutButtonProps extends Pick<ButtonProps, 'style'> {
 
 export function SignOutButton({ userId, style }: SignOutButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [unconfirmedChangeCount, setUnconfirmedChangeCount] = useState(0);
+  const [pendingChangeCount, setUnconfirmedChangeCount] = useState(0);
 
   function signOut(): void {
     signOutLocally(userId);
@@ -35,11 +35,11 @@ export function SignOutButton({ userId, style }: SignOutButtonProps): ReactEleme
         onPress={requestSignOut}
         style={style}
       />
-      {unconfirmedChangeCount > 0 && (
+      {pendingChangeCount > 0 && (
         <Dialog
           icon="cloud-sync-outline"
           title={t('account.signOut.title')}
-          message={t('account.signOut.message', { count: unconfirmedChangeCount })}
+          message={t('account.signOut.message', { count: pendingChangeCount })}
           action={{ label: t('account.signOut.confirm'), variant: 'destructive', onPress: signOut }}
           onClose={() => setUnconfirmedChangeCount(0)}
         />

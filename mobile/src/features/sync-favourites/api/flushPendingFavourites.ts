@@ -70,7 +70,7 @@ async function reloadFavourites(context: FlushContext): Promise<void> {
 export async function flushPendingFavourites(context: FlushContext): Promise<void> {
   let changes = getPendingChanges(context.userId);
   while (changes.length > 0) {
-    // Deletions go first, because they make room below the limit.
+    // Deletions go first, because they lower the count that the server limits.
     const deletions = changes.filter((change) => change.type === 'delete');
     const additions = changes.filter((change) => change.type === 'add');
     for (const change of [...deletions, ...additions]) await sendChange(change, context);

@@ -8,7 +8,7 @@ import { flushPendingFavourites } from '../api/flushPendingFavourites';
 
 const RETRY_INTERVAL_MS = 10_000;
 
-/** Keeps the favourites of the signed-in user in step with the server. Mount it once. */
+/** Keeps the favourites of the signed-in user synchronised with the server. Mount it once. */
 export function useFavouriteSync(): void {
   const userId = useUser()?.id ?? null;
   useLayoutEffect(() => setFavouritesOwner(userId), [userId]);

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useOrders } from '@/entities/search-order';
 import { describeFailure, useIsOnline } from '@/shared/api';
-import { sizes } from '@/shared/theme';
 import {
-  Banner,
   EmptyState,
   ErrorState,
-  IconButton,
   OfflineBanner,
+  RetryBanner,
   ScreenScrollView,
   usePullToRefresh,
 } from '@/shared/ui';
@@ -42,19 +40,11 @@ export function OrderOverview({ userId, onAddOrder }: OrderOverviewProps): React
         <OfflineBanner dataUpdatedAt={dataUpdatedAt} message={t('orders.list.offlineHint')} />
       )}
       {isOnline && error && (
-        <Banner
+        <RetryBanner
           icon="alert-outline"
           title={t('orders.list.refreshFailed')}
           message={describeFailure(error)}
-          action={
-            <IconButton
-              icon="refresh"
-              color="warning"
-              iconSize={sizes.iconMedium}
-              label={t('common.retry')}
-              onPress={startRefresh}
-            />
-          }
+          onRetry={startRefresh}
         />
       )}
       {orders.length > 0 ? (

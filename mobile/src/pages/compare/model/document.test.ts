@@ -6,12 +6,12 @@ import { buildListing } from '../../../../tests/support/buildListing';
 
 const CREATED_AT = new Date('2027-01-09T12:00:00').getTime();
 
-function buildParkDocument(changes = {}, hasPictures = true) {
+function buildParkDocument(changes = {}, includesImages = true) {
   const comparison = buildComparison('park', [
     buildListing('park-0', changes),
     buildListing('park-1'),
   ]);
-  return buildDocument(comparison, { createdAt: CREATED_AT, hasPictures });
+  return buildDocument(comparison, { createdAt: CREATED_AT, includesImages });
 }
 
 beforeAll(restoreLanguage);

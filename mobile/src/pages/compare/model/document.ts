@@ -26,7 +26,7 @@ const LOGO = html`<svg viewBox="0 0 1024 1024">
   />
 </svg>`;
 
-function renderPicture({ listing: { category, thumbnail } }: Column): Markup {
+function renderImage({ listing: { category, thumbnail } }: Column): Markup {
   return html`<td>
     <div class="picture" style="background: ${categoryColors[category].container}">
       ${thumbnail && html`<img alt="" src="${resolveServerUrl(thumbnail)}" />`}
@@ -35,13 +35,13 @@ function renderPicture({ listing: { category, thumbnail } }: Column): Markup {
 }
 
 /** The pictures have a table of their own, because the main table's head repeats on each page. */
-function renderPictures(columns: Column[]): Markup | null {
+function renderImages(columns: Column[]): Markup | null {
   if (columns.every(({ listing }) => listing.thumbnail === null)) return null;
   return html`<table class="pictures">
     <col />
     <tr>
       <td></td>
-      ${columns.map(renderPicture)}
+      ${columns.map(renderImage)}
     </tr>
   </table>`;
 }
@@ -119,13 +119,13 @@ interface DocumentOptions {
   /** In epoch milliseconds. */
   createdAt: number;
   /** The print view loads pictures from the network, so they are left out offline. */
-  hasPictures: boolean;
+  includesImages: boolean;
 }
 
 /** Returns the comparison as a page to print on A4, with a title that names its file. */
 export function buildDocument(
   comparison: Comparison,
-  { createdAt, hasPictures }: DocumentOptions,
+  { createdAt, includesImages }: DocumentOptions,
 ): { title: string; html: string } {
   const date = formatDate(createdAt);
   const category = t(`listing.categoryPlural.${comparison.category}`);
@@ -152,7 +152,7 @@ export function buildDocument(
           </div>
           <div class="brand">${LOGO} Lagepunkt</div>
         </header>
-        ${hasPictures ? renderPictures(comparison.columns) : null} ${renderTable(comparison)}
+        ${includesImages ? renderImages(comparison.columns) : null} ${renderTable(comparison)}
       </body>
     </html>`;
   return { title: `Lagepunkt ${heading} ${date}`, html: page.source };

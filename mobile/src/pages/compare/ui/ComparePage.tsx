@@ -71,7 +71,7 @@ export function ComparePage(): ReactElement {
           action={comparison && { label: t('compare.change'), onPress: openFavourites }}
         />
       }
-      footer={comparison && <ShareBar comparison={comparison} hasPictures={!isFromCache} />}
+      footer={comparison && <ShareBar comparison={comparison} includesImages={!isFromCache} />}
     >
       {comparison && isFromCache && (
         <View style={styles.banner}>

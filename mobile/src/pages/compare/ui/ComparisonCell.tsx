@@ -24,12 +24,12 @@ export function ComparisonCell({ cell, label }: ComparisonCellProps): ReactEleme
   const { t } = useTranslation();
   const styles = useStyles();
   const { text, flag, isBest } = cell;
-  const spokenValue = isBest ? `${text}, ${t('compare.best')}` : text;
+  const accessibilityValue = isBest ? `${text}, ${t('compare.best')}` : text;
   return (
     <View
       accessible
       role="group"
-      aria-label={`${label}: ${spokenValue}`}
+      aria-label={`${label}: ${accessibilityValue}`}
       style={[styles.cell, isBest && styles.best]}
     >
       {flag !== undefined && <FlagIcon flag={flag} />}

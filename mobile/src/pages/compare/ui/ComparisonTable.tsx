@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { defineStyles, sizes, spacing } from '@/shared/theme';
-import { COMPACT_FONT_SCALE, Icon, Text } from '@/shared/ui';
+import { COMPACT_FONT_SCALE, Icon, Text, MAX_FONT_SCALE } from '@/shared/ui';
 
 import { ColumnHeader } from './ColumnHeader';
 import { ComparisonCell } from './ComparisonCell';
@@ -30,7 +30,11 @@ export function ComparisonTable({ comparison }: { comparison: Comparison }): Rea
   const styles = useStyles();
   const { columns, groups } = comparison;
   const { width: screenWidth, fontScale } = useWindowDimensions();
-  const columnWidth = getColumnWidth(screenWidth, columns.length, fontScale);
+  const columnWidth = getColumnWidth(
+    screenWidth,
+    columns.length,
+    Math.min(fontScale, MAX_FONT_SCALE),
+  );
   const tableWidth =
     columns.length * (columnWidth + COLUMN_GAP) - COLUMN_GAP + 2 * spacing.screenPadding;
   const scrollX = useSharedValue(0);

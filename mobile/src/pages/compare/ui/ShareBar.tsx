@@ -10,15 +10,15 @@ import { buildDocument } from '../model/document';
 
 interface ShareBarProps {
   comparison: Comparison;
-  hasPictures: boolean;
+  includesImages: boolean;
 }
 
-export function ShareBar({ comparison, hasPictures }: ShareBarProps): ReactElement {
+export function ShareBar({ comparison, includesImages }: ShareBarProps): ReactElement {
   const { t } = useTranslation();
   const { share } = useServices();
   const sharing = useMutation({
     mutationFn: () =>
-      share.sharePdf(buildDocument(comparison, { createdAt: Date.now(), hasPictures })),
+      share.sharePdf(buildDocument(comparison, { createdAt: Date.now(), includesImages })),
     onError: () => showToast({ icon: 'alert-outline', title: t('compare.shareFailed') }),
   });
   return (

@@ -16,7 +16,7 @@ export interface CompareSelection {
   /** In the order in which they were selected. */
   listings: ListingPreview[];
   /** A fifth listing, which has to replace one of `listings` or be deselected. */
-  surplusListing: ListingPreview | undefined;
+  overflowListing: ListingPreview | undefined;
   startSelection: (listingIds: string[]) => void;
   endSelection: () => void;
   toggleListing: (listingId: string) => void;
@@ -50,7 +50,7 @@ export function useCompareSelection(entries: readonly FavouriteEntry[]): Compare
         candidates.filter((listing) => listing.category === category).length >= MIN_COMPARED_COUNT,
     ),
     listings: listings.slice(0, MAX_COMPARED_COUNT),
-    surplusListing: listings[MAX_COMPARED_COUNT],
+    overflowListing: listings[MAX_COMPARED_COUNT],
     startSelection: setSelectedIds,
     endSelection: () => setSelectedIds(null),
     toggleListing,

@@ -23,7 +23,7 @@ function useHiddenTabBar(isHidden: boolean): void {
 export function FavouriteListScreen({ favourites }: { favourites: Favourites }): ReactElement {
   const { t } = useTranslation();
   const selection = useCompareSelection(favourites.entries);
-  const { isActive, listings, surplusListing, endSelection } = selection;
+  const { isActive, listings, overflowListing, endSelection } = selection;
   useHiddenTabBar(isActive);
   useBackButton(useIsFocused() && isActive, endSelection);
 
@@ -55,10 +55,10 @@ export function FavouriteListScreen({ favourites }: { favourites: Favourites }):
       footer={isActive && <CompareBar listings={listings} />}
     >
       <FavouriteList favourites={favourites} selection={selection} />
-      {surplusListing && (
+      {overflowListing && (
         <ReplaceSheet
           listings={listings}
-          surplusListing={surplusListing}
+          overflowListing={overflowListing}
           onDeselect={selection.toggleListing}
         />
       )}

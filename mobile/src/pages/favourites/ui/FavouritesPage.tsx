@@ -10,7 +10,7 @@ import { EmptyState, ErrorState, Screen, ScreenScrollView, TabHeader } from '@/s
 import { FavouriteListScreen } from './FavouriteListScreen';
 import { FavouritesSkeleton } from './FavouritesSkeleton';
 
-function MissingListState({ favourites }: { favourites: Favourites }): ReactElement {
+function ListPlaceholder({ favourites }: { favourites: Favourites }): ReactElement {
   const { t } = useTranslation();
   const { syncedAt, error, refetch } = favourites;
   const isGuest = useUser() === null;
@@ -52,7 +52,7 @@ export function FavouritesPage(): ReactElement {
   return (
     <Screen header={<TabHeader title={t('common.tabs.favourites')} />}>
       <ScreenScrollView>
-        <MissingListState favourites={favourites} />
+        <ListPlaceholder favourites={favourites} />
       </ScreenScrollView>
     </Screen>
   );

@@ -11,14 +11,14 @@ import { CompareSlot } from './CompareBar';
 
 interface ReplaceSheetProps {
   listings: ListingPreview[];
-  surplusListing: ListingPreview;
-  /** Receives the id of the replaced listing, or that of `surplusListing` on close. */
+  overflowListing: ListingPreview;
+  /** Receives the id of the replaced listing, or that of `overflowListing` on close. */
   onDeselect: (listingId: string) => void;
 }
 
 export function ReplaceSheet({
   listings,
-  surplusListing,
+  overflowListing,
   onDeselect,
 }: ReplaceSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function ReplaceSheet({
   return (
     <ModalSheet
       title={t('favourites.replace.title')}
-      onClose={() => onDeselect(surplusListing.id)}
+      onClose={() => onDeselect(overflowListing.id)}
       footer={
         <Button
           label={t('favourites.replace.confirm')}
@@ -37,7 +37,7 @@ export function ReplaceSheet({
       }
     >
       <Text variant="bodySmall" color="textTertiary">
-        {t('favourites.replace.message', { name: surplusListing.name })}
+        {t('favourites.replace.message', { name: overflowListing.name })}
       </Text>
       <RowGroup role="radiogroup" aria-label={t('favourites.replace.title')}>
         {listings.map((listing) => (

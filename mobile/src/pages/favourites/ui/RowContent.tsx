@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDevicePosition } from '@/entities/device-position';
+import { useDistanceText } from '@/entities/device-position';
 import { KeyFigureText, ListingImage, type ListingPreview } from '@/entities/listing';
-import { measureDistanceKm } from '@/shared/geo';
-import { formatDistance } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib';
 import { radius, spacing } from '@/shared/theme';
 import { Badge, Text } from '@/shared/ui';
@@ -19,9 +17,8 @@ interface RowContentProps {
 
 export function RowContent({ listing, isDisabled = false }: RowContentProps): ReactElement {
   const { t } = useTranslation();
-  const position = useDevicePosition();
-  const { category, city, lat, lon, name, status, thumbnail } = listing;
-  const distance = position && formatDistance(measureDistanceKm(position, [lon, lat]));
+  const { category, city, name, status, thumbnail } = listing;
+  const distance = useDistanceText(listing);
   const isMuted = isDisabled || status === 'withdrawn';
   return (
     <View style={styles.content}>

@@ -9,7 +9,7 @@ import {
   limitLength,
   useAccountForm,
 } from '@/features/account-form';
-import { getFeedbackRecipient, keepOffline, sendFeedback } from '@/shared/api';
+import { getFeedbackRecipient, buildOfflineOptions, sendFeedback } from '@/shared/api';
 import { goBack } from '@/shared/lib';
 import { useServices } from '@/shared/services';
 import { showToast } from '@/shared/ui';
@@ -34,7 +34,7 @@ type FeedbackStatus = 'draft' | 'copied' | 'sent';
 const recipientQuery = queryOptions({
   queryKey: ['feedback-recipient'],
   queryFn: () => getFeedbackRecipient(),
-  ...keepOffline(1),
+  ...buildOfflineOptions(1),
 });
 
 interface FeedbackForm extends AccountForm<FeedbackValues> {
@@ -53,10 +53,8 @@ export function useFeedbackForm(): FeedbackForm {
 
   async function openComposer({ subject, text }: FeedbackValues): Promise<void> {
     const { email: recipient } = await queryClient.ensureQueryData(recipientQuery);
-    if (await mail.openComposer({ recipient, subject, body: text })) {
-      // The composer cannot tell whether the mail was sent, so the text stays, marked as saved.
-      return form.reset(form.getValues());
-    }
+    // The composer cannot tell whether the mail was sent, so the text stays in the form.
+    if (await mail.openComposer({ recipient, subject, body: text })) return;
     await clipboard.copyText(`${subject}\n\n${text}`);
     setStatus('copied');
     showToast({

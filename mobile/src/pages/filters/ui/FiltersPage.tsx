@@ -5,7 +5,7 @@ import { updateSearch, useSearchCriteria, useSearchStore } from '@/entities/sear
 import {
   convertToCriteria,
   getSingleCategory,
-  rememberSearch,
+  addRecentSearch,
   runSearch,
   useSearchOutsideMap,
 } from '@/features/run-search';
@@ -28,7 +28,7 @@ export function FiltersPage(): ReactElement {
       runSearch({ ...tabSearch, ...changes });
     } else {
       updateSearch(changes);
-      rememberSearch(useSearchStore.getState());
+      addRecentSearch(useSearchStore.getState());
       goBack();
     }
   }

@@ -83,7 +83,7 @@ export function listQualifications(
   };
 }
 
-/** Says in words what the screen shows by colour. */
-export function getSpokenLabel({ label, isMatch }: Feature): string {
+/** Adds the profile match, which the screen shows by colour, for screen readers. */
+export function getAccessibilityLabel({ label, isMatch }: Feature): string {
   return isMatch ? `${label}, ${t('detail.badge.matchesProfile')}` : label;
 }

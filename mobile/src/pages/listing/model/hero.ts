@@ -71,7 +71,7 @@ function convertToHeadline(fact: Fact, values: FactValues): Figure {
   }
 }
 
-/** A statistic's label reads on from its value, and has only a third of the card's width. */
+/** A statistic's label follows its value, and has only a third of the card's width. */
 function getStatisticLabel({ key, label }: Fact, values: FactValues): string {
   switch (key) {
     case 'motorwayKm':

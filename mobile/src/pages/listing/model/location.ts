@@ -3,12 +3,17 @@ import type { Bbox, ListingDetail } from '@/shared/api';
 import { getAreaBbox } from '@/shared/geo';
 import type { MapMarker } from '@/shared/services';
 
-interface Connection extends Fact {
+const MAP_RADIUS_KM = 8;
+
+interface SiteDistance extends Fact {
   name: string | null;
 }
 
 /** Returns the motorway and the POIs, nearest first. */
-export function listConnections({ site, pois }: ListingDetail, values: FactValues): Connection[] {
+export function listSiteDistances(
+  { site, pois }: ListingDetail,
+  values: FactValues,
+): SiteDistance[] {
   const motorway = {
     type: 'motorway',
     name: site.motorwayName,
@@ -26,6 +31,6 @@ export function buildSiteMarker({ id, category, name, lon, lat }: ListingDetail)
   return { type: 'pin', key: [id, lon, lat].join(), category, label: name, coordinate: [lon, lat] };
 }
 
-export function getSiteBbox({ lon, lat }: ListingDetail, radiusKm: number): Bbox {
-  return getAreaBbox({ type: 'radius', centre: [lon, lat], radiusKm });
+export function getSiteBbox({ lon, lat }: ListingDetail): Bbox {
+  return getAreaBbox({ type: 'radius', centre: [lon, lat], radiusKm: MAP_RADIUS_KM });
 }

@@ -35,7 +35,7 @@ function describeAvailability({ availability }: FactValues): StatusBadge | null 
   };
 }
 
-/** Returns the badge beside the category. Only an active listing advertises its availability. */
+/** Returns the badge beside the category. Only an active listing shows its availability. */
 export function chooseStatusBadge(
   { status, facts }: ListingDetail,
   values: FactValues,

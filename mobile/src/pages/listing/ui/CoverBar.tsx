@@ -13,12 +13,12 @@ import { goBack } from '@/shared/lib';
 import { defineStyles, durationsMs, lightTheme, sizes, spacing } from '@/shared/theme';
 import { COMPACT_FONT_SCALE, IconButton, Text } from '@/shared/ui';
 
-import { useHandovers } from '../model/useHandovers';
+import { useExternalActions } from '../model/useExternalActions';
 
 export const COVER_BAR_HEIGHT = sizes.minTouchTarget + 2 * spacing.xs;
 
 /** Darkens the top of a picture, so that a light status bar is readable on any of them. */
-function PictureShade(): ReactElement {
+function ImageGradient(): ReactElement {
   const styles = useStyles();
   const gradientId = useId();
   // The screen stays mounted below the next one, which needs its own status bar style.
@@ -49,14 +49,14 @@ export function CoverBar({ listing, isCollapsed }: CoverBarProps): ReactElement 
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { shareListing } = useHandovers();
+  const { shareListing } = useExternalActions();
   const variant = isCollapsed ? 'plain' : 'floating';
   return (
     <View style={[styles.bar, { paddingTop: insets.top, height: insets.top + COVER_BAR_HEIGHT }]}>
       {isCollapsed && (
         <Animated.View entering={FadeIn.duration(durationsMs.fast)} style={styles.background} />
       )}
-      {!isCollapsed && listing.images.length > 0 && <PictureShade />}
+      {!isCollapsed && listing.images.length > 0 && <ImageGradient />}
       <IconButton icon="arrow-left" label={t('common.back')} variant={variant} onPress={goBack} />
       <View style={styles.title}>
         {isCollapsed && (

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_RADIUS_KM, startSearch } from '@/entities/search';
-import type { ListingDetail } from '@/shared/api';
+import { type ListingDetail, useIsOnline } from '@/shared/api';
 import { ActionBar, Button, type ButtonProps } from '@/shared/ui';
 
 import { ButtonPair } from './parts/ButtonPair';
-import { useHandovers } from '../model/useHandovers';
+import { useExternalActions } from '../model/useExternalActions';
 
 function searchAlternatives({ category, lon, lat, city }: ListingDetail): void {
   startSearch(
@@ -26,7 +26,8 @@ interface ExposeActionsProps {
 
 export function ExposeActions({ listing, onContact }: ExposeActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { openRoute } = useHandovers();
+  const isOnline = useIsOnline();
+  const { openRoute } = useExternalActions();
   const routeAction: ButtonProps = {
     label: t('detail.navigate'),
     icon: 'navigation-variant-outline',
@@ -39,6 +40,7 @@ export function ExposeActions({ listing, onContact }: ExposeActionsProps): React
         <Button
           label={t('detail.withdrawn.findAlternatives')}
           icon="map-search-outline"
+          disabled={!isOnline}
           onPress={() => searchAlternatives(listing)}
         />
       );

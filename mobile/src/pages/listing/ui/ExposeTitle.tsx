@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDevicePosition } from '@/entities/device-position';
+import { useDistanceText } from '@/entities/device-position';
 import { CategoryBadge, formatPostalAddress } from '@/entities/listing';
 import { useProviderProfile } from '@/entities/provider-profile';
-import { measureDistanceKm } from '@/shared/geo';
-import { formatDistance } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib';
 import { spacing } from '@/shared/theme';
 import { Badge, Text } from '@/shared/ui';
@@ -16,10 +14,8 @@ import { chooseStatusBadge } from '../model/statusBadge';
 
 export function ExposeTitle({ listing, values }: ListingProps): ReactElement {
   const { t } = useTranslation();
-  const devicePosition = useDevicePosition();
   const statusBadge = chooseStatusBadge(listing, values, useProviderProfile());
-  const distance =
-    devicePosition && formatDistance(measureDistanceKm(devicePosition, [listing.lon, listing.lat]));
+  const distance = useDistanceText(listing);
   return (
     <View style={styles.title}>
       <View style={styles.badges}>

@@ -9,7 +9,7 @@ import { defineStyles, radius, spacing } from '@/shared/theme';
 import { COMPACT_FONT_SCALE, Icon, Text } from '@/shared/ui';
 
 export const CAROUSEL_HEIGHT = 300;
-/** More dots would run into the counter. */
+/** More dots would overlap the counter. */
 const MAX_DOT_COUNT = 10;
 
 export function ImageCarousel({ listing }: { listing: ListingDetail }): ReactElement {

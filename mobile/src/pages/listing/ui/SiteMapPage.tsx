@@ -12,18 +12,17 @@ import { ActionBar, Button, Card, IconButton, NavigationBar, Screen, Text } from
 
 import { ListingLoader } from './ListingLoader';
 import { buildSiteMarker, getSiteBbox } from '../model/location';
-import { useHandovers } from '../model/useHandovers';
+import { useExternalActions } from '../model/useExternalActions';
 
-const MAP_RADIUS_KM = 8;
 const NO_PADDING = { top: 0, bottom: 0, horizontal: 0 };
 
 function SiteMap({ listing }: { listing: ListingDetail }): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useServices();
-  const { openRoute } = useHandovers();
+  const { openRoute } = useExternalActions();
   const cameraRef = useRef<MapCamera>(null);
   const cameraDurationMs = useReducedMotion() ? 0 : durationsMs.mapCamera;
-  const bounds = fitBounds(getSiteBbox(listing, MAP_RADIUS_KM), useWindowDimensions(), NO_PADDING);
+  const bounds = fitBounds(getSiteBbox(listing), useWindowDimensions(), NO_PADDING);
   return (
     <Screen
       background="surface"

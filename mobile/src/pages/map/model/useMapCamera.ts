@@ -15,17 +15,21 @@ import {
 } from '@/shared/geo';
 import type { MapCamera } from '@/shared/services';
 import { durationsMs, sizes, spacing } from '@/shared/theme';
-import { SPLIT_SHARE, useCollapsedSheetHeight } from '@/widgets/result-list';
+import { SPLIT_HEIGHT_RATIO, useCollapsedSheetHeight } from '@/widgets/result-list';
 import { useMinHeaderHeight } from '@/widgets/search-header';
 
 const VIEWPORT_DEBOUNCE_MS = 200;
 /** Clusters split a little before each whole zoom level, where their cells are at their largest. */
 const CLUSTER_ZOOM_OFFSET = 0.2;
+/** Keeps a fitted area's markers clear of the button that floats above the half-open sheet. */
+const SPLIT_BOTTOM_PADDING = spacing.xxxl;
 
 interface MapCameraControl {
   cameraRef: RefObject<MapCamera | null>;
   /** The map ends above the collapsed sheet, which keeps its attribution uncovered. */
   mapSize: Size;
+  /** How far the half-open sheet moves the map up. */
+  splitOffset: number;
   initialBounds: Bbox;
   /** Null until the map has reported its bounds. */
   clusterView: ClusterView | null;
@@ -41,14 +45,15 @@ export function useMapCamera(pageSize: Size, headerHeight: number): MapCameraCon
   const cameraRef = useRef<MapCamera>(null);
   const [clusterView, setClusterView] = useState<ClusterView | null>(null);
   const mapSize = { width: pageSize.width, height: pageSize.height - collapsedSheetHeight };
+  const splitOffset = Math.round(pageSize.height * SPLIT_HEIGHT_RATIO) - collapsedSheetHeight;
   const viewportPadding = { top: minHeaderHeight, bottom: 0, horizontal: 0 };
 
   function getPadding(view: ResultView, margin: number = spacing.xs): Padding {
-    const splitSheetHeight = pageSize.height * SPLIT_SHARE;
-    const coveredHeight = view === 'split' ? splitSheetHeight - collapsedSheetHeight : 0;
     // Leaves room for a row of chips, which a later filter would put over the fitted area.
     const top = Math.max(headerHeight - spacing.sm, minHeaderHeight + sizes.chip);
-    return { top: top + margin, bottom: coveredHeight + margin, horizontal: margin };
+    return view === 'split'
+      ? { top: splitOffset + top, bottom: SPLIT_BOTTOM_PADDING, horizontal: margin }
+      : { top: top + margin, bottom: margin, horizontal: margin };
   }
 
   const [initialBounds] = useState(() => {
@@ -72,5 +77,13 @@ export function useMapCamera(pageSize: Size, headerHeight: number): MapCameraCon
     );
   }
 
-  return { cameraRef, mapSize, initialBounds, clusterView, handleBoundsChange, showBbox };
+  return {
+    cameraRef,
+    mapSize,
+    splitOffset,
+    initialBounds,
+    clusterView,
+    handleBoundsChange,
+    showBbox,
+  };
 }

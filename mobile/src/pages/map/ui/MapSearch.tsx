@@ -1,37 +1,32 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { useDevicePosition } from '@/entities/device-position';
 import { openListing } from '@/entities/listing';
-import {
-  getFixedArea,
-  type ResultView,
-  updateSearch,
-  useClusters,
-  useSearchResults,
-  useSearchStore,
-} from '@/entities/search';
+import { type ResultView, updateSearch, useClusters, useSearchResults } from '@/entities/search';
 import { DrawOverlay } from '@/features/draw-region';
 import { LocationBanner, useLocateOnLaunch } from '@/features/locate-user';
-import type { Bbox, Cluster, Coordinate } from '@/shared/api';
-import { GERMANY_BBOX, getAreaBbox, type Size } from '@/shared/geo';
+import { type Bbox, type Cluster, type Coordinate, useIsOnline } from '@/shared/api';
+import type { Size } from '@/shared/geo';
 import { useBackButton } from '@/shared/lib';
 import { useServices } from '@/shared/services';
-import { durationsMs, spacing } from '@/shared/theme';
-import { Banner } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import { Banner, RetryBanner } from '@/shared/ui';
 import { ListingMap } from '@/widgets/listing-map';
 import { ClusterSheet, ResultSheet } from '@/widgets/result-list';
 import { SearchHeader, useMinHeaderHeight } from '@/widgets/search-header';
 
 import { MapControls } from './MapControls';
+import { MapFrame } from './MapFrame';
 import { useMapCamera } from '../model/useMapCamera';
+import { useRequestedView } from '../model/useRequestedView';
 
 export function MapSearch({ size }: { size: Size }): ReactElement {
   const { t } = useTranslation();
   const hasMap = useServices().MapView !== null;
+  const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const [chosenView, setView] = useState<ResultView>('map');
   const view = hasMap ? chosenView : 'list';
@@ -39,29 +34,22 @@ export function MapSearch({ size }: { size: Size }): ReactElement {
   const [headerHeight, setHeaderHeight] = useState(minHeaderHeight);
   const [isDrawing, setIsDrawing] = useState(false);
   const [listedCluster, setListedCluster] = useState<Cluster | null>(null);
-  const { cameraRef, mapSize, initialBounds, clusterView, handleBoundsChange, showBbox } =
-    useMapCamera(size, headerHeight);
+  const {
+    cameraRef,
+    mapSize,
+    splitOffset,
+    initialBounds,
+    clusterView,
+    handleBoundsChange,
+    showBbox,
+  } = useMapCamera(size, headerHeight);
   const sheetPosition = useSharedValue(mapSize.height);
   const results = useSearchResults(useDevicePosition());
-  const clusters = useClusters(clusterView, results.resultSet);
-  const requestedView = useSearchStore((state) => state.requestedView);
+  const { clusters, hasFailed: haveClustersFailed } = useClusters(clusterView, results.resultSet);
 
   useLocateOnLaunch((bbox) => showBbox(bbox, view));
+  useRequestedView({ headerHeight, showBbox, setView });
   useBackButton(isFocused && hasMap && view !== 'map', () => setView('map'));
-
-  const presentSearch = useEffectEvent((nextView: ResultView) => {
-    const { scope } = useSearchStore.getState();
-    const area = getFixedArea(scope);
-    if (scope.type !== 'map') showBbox(area ? getAreaBbox(area) : GERMANY_BBOX, nextView);
-    setView(nextView);
-    updateSearch({ requestedView: null });
-  });
-  useEffect(() => {
-    if (!isFocused || !requestedView) return;
-    // A new search can add chips to the header, whose height the camera needs to know first.
-    const timer = setTimeout(() => presentSearch(requestedView), durationsMs.fast);
-    return () => clearTimeout(timer);
-  }, [isFocused, requestedView, headerHeight]);
 
   function openCluster(cluster: Cluster): void {
     const [firstListingId] = cluster.listingIds;
@@ -75,8 +63,9 @@ export function MapSearch({ size }: { size: Size }): ReactElement {
     }
   }
 
-  function showSurroundings(bbox: Bbox): void {
-    updateSearch({ scope: { type: 'map' } });
+  function showNearbyArea(bbox: Bbox): void {
+    // A region that is cleared offline could not be drawn again.
+    if (isOnline) updateSearch({ scope: { type: 'map' } });
     showBbox(bbox, view);
   }
 
@@ -92,27 +81,41 @@ export function MapSearch({ size }: { size: Size }): ReactElement {
 
   return (
     <>
-      <View aria-hidden={view === 'list'} style={mapSize}>
+      <MapFrame
+        size={mapSize}
+        sheetPosition={sheetPosition}
+        splitOffset={splitOffset}
+        isHidden={view === 'list'}
+      >
         <ListingMap
           ref={cameraRef}
           initialBounds={initialBounds}
           isInteractive={!isDrawing && view !== 'list'}
           clusters={clusters}
+          hasDotMarkers={isDrawing}
           onBoundsChange={handleBoundsChange}
           onClusterPress={openCluster}
         />
-      </View>
+      </MapFrame>
       {!isDrawing && view !== 'list' && (
         <MapControls
           view={view}
           sheetPosition={sheetPosition}
           onDraw={startDrawing}
-          onLocated={showSurroundings}
+          onLocated={showNearbyArea}
         />
       )}
       {!isDrawing && (
-        <SearchHeader view={view} resultSet={results.resultSet} onHeightChange={setHeaderHeight}>
+        <SearchHeader view={view} results={results} onHeightChange={setHeaderHeight}>
           {view === 'map' && <LocationBanner />}
+          {view !== 'list' && haveClustersFailed && (
+            <RetryBanner
+              isFloating
+              icon="alert-outline"
+              title={t('map.marker.loadFailed')}
+              onRetry={results.retry}
+            />
+          )}
           {!hasMap && (
             <Banner
               icon="map-marker-off-outline"

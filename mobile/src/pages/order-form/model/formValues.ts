@@ -46,7 +46,7 @@ export function buildValuesFromOrder(order: SearchOrder): OrderFormValues {
   return { editedOrderId: id, name, category, area, q: q ?? '', filters, radar };
 }
 
-export function convertToCriteria({ category, area, q, filters }: OrderFormValues): Criteria {
+export function convertValuesToCriteria({ category, area, q, filters }: OrderFormValues): Criteria {
   return {
     categories: category ? [category] : undefined,
     area: area ?? undefined,

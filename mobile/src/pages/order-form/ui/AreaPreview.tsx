@@ -16,7 +16,7 @@ const EDIT_ICONS: Record<Area['type'], IconName> = {
 };
 
 /** Moves the area into the left half of the map, clear of the button. */
-function doubleEastward([west, south, east, north]: Bbox): Bbox {
+function extendBboxEast([west, south, east, north]: Bbox): Bbox {
   return [west, south, east + (east - west), north];
 }
 
@@ -30,7 +30,7 @@ export function AreaPreview({ area, onEdit }: AreaPreviewProps): ReactElement {
   const shapes = useMemo(() => buildAreaShapes(area), [area]);
   return (
     <RowGroup>
-      <AreaMap target={doubleEastward(getAreaBbox(area))} height={MAP_HEIGHT} shapes={shapes}>
+      <AreaMap target={extendBboxEast(getAreaBbox(area))} height={MAP_HEIGHT} shapes={shapes}>
         <Button
           variant="floating"
           size="medium"

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Category, Filters } from '@/shared/api';
 import { goBack } from '@/shared/lib';
 import { FilterScreen } from '@/widgets/filter-form';
 
-import { convertToCriteria } from '../model/formValues';
+import { convertValuesToCriteria } from '../model/formValues';
 import { useOrderForm } from '../model/useOrderForm';
 
 export function OrderFiltersPage(): ReactElement {
+  const { t } = useTranslation();
   const { getValues, setValue } = useOrderForm();
   const values = getValues();
-  const { area, q } = convertToCriteria(values);
+  const { area, q } = convertValuesToCriteria(values);
 
   function applyFilters({
     category,
@@ -29,6 +31,7 @@ export function OrderFiltersPage(): ReactElement {
       initialCategory={values.category}
       initialFilters={values.filters}
       criteria={{ area, q }}
+      applyLabel={t('common.apply')}
       onApply={applyFilters}
       onClose={goBack}
     />

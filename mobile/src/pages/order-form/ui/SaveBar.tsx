@@ -11,7 +11,7 @@ import { describeFailure, getFailureCode, useIsOnline } from '@/shared/api';
 import { goBack } from '@/shared/lib';
 import { ActionBar, Banner, Button, Dialog, DiscardGuard, Text } from '@/shared/ui';
 
-import { convertToCriteria, convertToInput } from '../model/formValues';
+import { convertValuesToCriteria, convertToInput } from '../model/formValues';
 import { useOrderForm, useOrderFormValues } from '../model/useOrderForm';
 
 interface SaveFailureProps {
@@ -61,7 +61,7 @@ export function SaveBar({ suggestedName }: { suggestedName: string }): ReactElem
   const { control, handleSubmit } = useOrderForm();
   const { isDirty } = useFormState({ control });
   const values = useOrderFormValues();
-  const matchCount = useMatchCount(values.category && convertToCriteria(values));
+  const matchCount = useMatchCount(values.category && convertValuesToCriteria(values));
   const { mutate, reset, error, isPending, isSuccess } = useSaveOrder(values.editedOrderId);
 
   // The form closes only after a render has switched the discard guard off.

@@ -8,12 +8,12 @@ import { updateAccount, type User } from '@/shared/api';
 import { goBack } from '@/shared/lib';
 import { DiscardGuard, showToast } from '@/shared/ui';
 
-/** Waits for the focus, because the sign-in screen can lie above this one. */
-function useCloseScreen(isDue: boolean): void {
+/** Waits for the focus, because the sign-in screen can be above this one in the stack. */
+function useCloseScreen(shouldClose: boolean): void {
   useFocusEffect(
     useCallback(() => {
-      if (isDue) goBack();
-    }, [isDue]),
+      if (shouldClose) goBack();
+    }, [shouldClose]),
   );
 }
 

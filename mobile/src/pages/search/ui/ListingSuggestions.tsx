@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { useDevicePosition } from '@/entities/device-position';
+import { useDistanceText } from '@/entities/device-position';
 import { getKeyFigure, ListingImage, openListing } from '@/entities/listing';
 import type { ListingPage, ListingSummary } from '@/shared/api';
-import { measureDistanceKm } from '@/shared/geo';
-import { formatDistance, formatNumber } from '@/shared/i18n';
+import { formatNumber } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib';
 import { HighlightedText, type Suggestions } from '@/shared/suggestions';
 import { Badge, ListRow, Section } from '@/shared/ui';
@@ -16,10 +15,9 @@ import { SuggestionRows } from './SuggestionRows';
 const MAX_LISTING_COUNT = 5;
 
 function ListingRow({ listing, q }: { listing: ListingSummary; q: string }): ReactElement {
-  const { id, category, name, city, thumbnail, lon, lat } = listing;
+  const { id, category, name, city, thumbnail } = listing;
   // A suggestion request carries no position, so the distance is measured here.
-  const position = useDevicePosition();
-  const distance = position && formatDistance(measureDistanceKm(position, [lon, lat]));
+  const distance = useDistanceText(listing);
   return (
     <ListRow
       leading={

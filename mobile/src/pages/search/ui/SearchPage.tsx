@@ -22,6 +22,7 @@ export function SearchPage(): ReactElement {
   const search = useSearchOutsideMap();
   const category = getSingleCategory(search.categories);
   const inputRef = useRef<TextInput>(null);
+  const submittedTextRef = useRef<string>(null);
   const [text, setText] = useState('');
   const [isEditing, setIsEditing] = useState(false);
   const q = isOnline ? text.trim() : '';
@@ -37,10 +38,15 @@ export function SearchPage(): ReactElement {
     }, [focus]),
   );
 
+  function changeText(nextText: string): void {
+    setText(nextText);
+    submittedTextRef.current = null;
+  }
+
   function stopEditing(): void {
     inputRef.current?.blur();
     setIsEditing(false);
-    setText('');
+    changeText('');
   }
 
   function searchPlace(place: Place): void {
@@ -53,11 +59,13 @@ export function SearchPage(): ReactElement {
     runSearch({ ...search, q, scope: { type: 'nationwide' } });
   }
 
-  function submitText(): void {
+  async function submitText(): Promise<void> {
+    submittedTextRef.current = q;
+    const [listingPage, matchingPlaces] = await Promise.all([listings.loadNow(), places.loadNow()]);
+    if (submittedTextRef.current !== q) return;
     // A postcode or a misspelt town matches no listing, so its list would be empty.
-    const hasNoListing = !listings.isLoading && listings.data?.totalCount === 0;
-    const bestPlace = places.isLoading ? undefined : places.data?.[0];
-    if (hasNoListing && bestPlace) searchPlace(bestPlace);
+    const bestPlace = matchingPlaces?.[0];
+    if (listingPage?.totalCount === 0 && bestPlace) searchPlace(bestPlace);
     else searchText();
   }
 
@@ -72,9 +80,9 @@ export function SearchPage(): ReactElement {
         <SearchField
           ref={inputRef}
           text={text}
-          onChangeText={setText}
+          onChangeText={changeText}
           onFocus={() => setIsEditing(true)}
-          onSubmit={submitText}
+          onSubmit={() => void submitText()}
           onCancel={isEditing ? stopEditing : undefined}
         />
       </View>

@@ -1,10 +1,10 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Suggestions } from '@/shared/suggestions';
-import { sizes, spacing } from '@/shared/theme';
-import { Banner, IconButton, RowGroup, Skeleton } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import { type BannerProps, RetryBanner, RowGroup, Skeleton } from '@/shared/ui';
 
 function SkeletonRow(): ReactElement {
   return (
@@ -20,7 +20,7 @@ function SkeletonRow(): ReactElement {
 
 interface SuggestionRowsProps {
   suggestions: Suggestions<unknown>;
-  failureBanner: ComponentProps<typeof Banner>;
+  failureBanner: BannerProps;
   children: ReactNode;
 }
 
@@ -40,20 +40,7 @@ export function SuggestionRows({
       </RowGroup>
     );
   }
-  return (
-    <Banner
-      {...failureBanner}
-      action={
-        <IconButton
-          icon="refresh"
-          iconSize={sizes.iconMedium}
-          color="warning"
-          label={t('common.retry')}
-          onPress={retry}
-        />
-      }
-    />
-  );
+  return <RetryBanner {...failureBanner} onRetry={retry} />;
 }
 
 const styles = StyleSheet.create({

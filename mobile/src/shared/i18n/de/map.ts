@@ -35,6 +35,7 @@ export const map = {
   },
   marker: {
     position: 'Ihr Standort',
+    loadFailed: 'Die Karte ließ sich nicht aktualisieren.',
     clusterTitle: '{{count, number}} Einträge an diesem Ort',
   },
   location: {

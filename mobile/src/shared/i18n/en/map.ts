@@ -37,6 +37,7 @@ export const map: typeof german = {
   },
   marker: {
     position: 'Your position',
+    loadFailed: 'The map could not be updated.',
     clusterTitle: '{{count, number}} listings at this location',
   },
   location: {

@@ -28,6 +28,8 @@ interface FilterScreenProps<InitialCategory> {
   initialFilters: Filters;
   /** The rest of the search, for the count on the button. */
   criteria: Criteria;
+  /** The button's label, if applying does not lead to the results. */
+  applyLabel?: string;
   onApply: (selection: { category: Category | NoInfer<InitialCategory>; filters: Filters }) => void;
   onClose: () => void;
 }
@@ -36,6 +38,7 @@ export function FilterScreen<InitialCategory extends Category | null>({
   initialCategory,
   initialFilters,
   criteria,
+  applyLabel,
   onApply,
   onClose,
 }: FilterScreenProps<InitialCategory>): ReactElement {
@@ -50,7 +53,10 @@ export function FilterScreen<InitialCategory extends Category | null>({
   const { errors } = form.formState;
   const otherInvalidCategory = CATEGORIES.find((other) => other !== category && errors[other]);
   const categories = category === null ? criteria.categories : [category];
-  const count = useMatchCount(filters && isOnline ? { ...criteria, categories, filters } : null);
+  const needsCount = filters && isOnline && !applyLabel;
+  const count = useMatchCount(needsCount ? { ...criteria, categories, filters } : null);
+  const resultsLabel =
+    count === undefined ? t('filters.apply') : t('filters.applyWithCount', { count });
 
   function toggleCategory(pressedCategory: Category): void {
     const isDeselected = pressedCategory === category && initialCategory === null;
@@ -83,7 +89,7 @@ export function FilterScreen<InitialCategory extends Category | null>({
         />
       )}
       <Button
-        label={count === undefined ? t('filters.apply') : t('filters.applyWithCount', { count })}
+        label={applyLabel ?? resultsLabel}
         disabled={!filters || !isOnline}
         onPress={finishEditing}
       />

@@ -40,8 +40,13 @@ export function NumberInput({ definition, bound, field }: NumberInputProps): Rea
   const boundLabel = t(`filters.bound.${bound}`);
   // The slider and Reset change the value too, which outdates the typed text.
   const isTypedTextCurrent = parseNumberInput(typedText, allowsDecimals) === field.value;
+  const shownText = isTypedTextCurrent ? typedText : formatEntry(field.value);
 
-  function changeText(text: string): void {
+  function changeText(editedText: string): void {
+    // Adding or deleting a digit would make the grouping of a formatted "10,000" invalid.
+    const isFormatted = !isTypedTextCurrent && typeof field.value === 'number' && !allowsDecimals;
+    const groupMark = isFormatted ? /\D/.exec(shownText)?.[0] : undefined;
+    const text = groupMark ? editedText.replaceAll(groupMark, '') : editedText;
     setTypedText(text);
     field.setValue(parseNumberInput(text, allowsDecimals));
   }
@@ -50,7 +55,7 @@ export function NumberInput({ definition, bound, field }: NumberInputProps): Rea
     <InputBox
       label={`${t(labelKey)} ${boundLabel}`}
       accessibilityHint={getUnitSymbol(unit)}
-      value={isTypedTextCurrent ? typedText : formatEntry(field.value)}
+      value={shownText}
       onChangeText={changeText}
       onBlur={() => setTypedText('')}
       placeholder={t('filters.any')}

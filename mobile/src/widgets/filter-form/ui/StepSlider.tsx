@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type AccessibilityProps, Platform, StyleSheet } from 'react-native';
 
 import { describeLimit, type QuantityFilter } from '@/entities/filter';
 import { useServices } from '@/shared/services';
@@ -42,8 +42,20 @@ export function StepSlider({
     onChange(stops[index] ?? null);
   }
 
+  // VoiceOver focuses the view around the native slider, which has no actions of its own.
+  const voiceOverProps: AccessibilityProps = {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction({ nativeEvent: { actionName } }) {
+      const index = stopIndex + (actionName === 'increment' ? 1 : -1);
+      if (index >= 0 && index < stops.length) selectStop(index);
+    },
+  };
+
   return (
     <Slider
+      {...(Platform.OS === 'ios' && voiceOverProps)}
       accessibilityLabel={t(definition.labelKey)}
       accessibilityValue={{ text: describeLimit(definition, limit) }}
       aria-valuenow={stopIndex}

@@ -7,19 +7,22 @@ import type { Cluster } from '@/shared/api';
 import { buildAreaShapes } from '@/shared/geo';
 import { type MapViewProps, useServices } from '@/shared/services';
 
-import { buildClusterMarker, buildPositionMarker, getClusterKey } from './markers';
+import { buildClusterMarker, buildDotMarker, buildPositionMarker, getClusterKey } from './markers';
 
 interface ListingMapProps extends Pick<
   MapViewProps,
   'ref' | 'initialBounds' | 'isInteractive' | 'onBoundsChange'
 > {
   clusters: readonly Cluster[];
+  /** Shrinks every cluster to a dot, which leaves the town names readable. */
+  hasDotMarkers: boolean;
   onClusterPress: (cluster: Cluster) => void;
 }
 
 /** The map with the clusters, the search area and the device position. */
 export function ListingMap({
   clusters,
+  hasDotMarkers,
   onClusterPress,
   ...mapProps
 }: ListingMapProps): ReactElement | null {
@@ -29,11 +32,12 @@ export function ListingMap({
   const area = useSearchStore((state) => getFixedArea(state.scope));
   const shapes = useMemo(() => area && buildAreaShapes(area), [area]);
   const markers = useMemo(() => {
-    const clusterMarkers = clusters.map((cluster) => buildClusterMarker(cluster, t));
+    const buildMarker = hasDotMarkers ? buildDotMarker : buildClusterMarker;
+    const clusterMarkers = clusters.map((cluster) => buildMarker(cluster, t));
     return devicePosition
       ? [buildPositionMarker(devicePosition, t), ...clusterMarkers]
       : clusterMarkers;
-  }, [clusters, devicePosition, t]);
+  }, [clusters, devicePosition, hasDotMarkers, t]);
 
   // The press handler never changes, so a marker that stays on the map does not render again.
   const latestPropsRef = useRef({ clusters, onClusterPress });

@@ -4,7 +4,7 @@ const COLLAPSED_HEIGHT = 80;
 const MAX_COLLAPSED_SCALE = 1.3;
 
 /** The share of the page's height that the half-open sheet covers. */
-export const SPLIT_SHARE = 0.47;
+export const SPLIT_HEIGHT_RATIO = 0.47;
 
 export function useCollapsedSheetHeight(): number {
   const { fontScale } = useWindowDimensions();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   collectListings,
   MAX_REQUEST_ID_COUNT,
-  useListingPages,
+  useClusterPages,
   useSearchCriteria,
   useSearchStore,
 } from '@/entities/search';
@@ -33,7 +33,7 @@ export function ClusterSheet({
     listingCount > MAX_REQUEST_ID_COUNT
       ? { area: { type: 'viewport', bbox } }
       : { area: undefined, listingIds };
-  const query = useListingPages({ ...criteria, ...selection, origin, sort: 'name' });
+  const query = useClusterPages({ ...criteria, ...selection, origin, sort: 'name' });
 
   return (
     <ModalSheet title={t('map.marker.clusterTitle', { count: listingCount })} onClose={onClose}>

@@ -2,15 +2,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type SearchResults, useSearchCriteria } from '@/entities/search';
-import { openOrderForm } from '@/features/save-search-order';
+import type { ResultView, SearchResults } from '@/entities/search';
 import { sizes, spacing } from '@/shared/theme';
 import { Text, TextLink } from '@/shared/ui';
 
-/** Says from where the cards' distances are measured, and offers to save the search. */
-export function ListCaption({ results }: { results: SearchResults }): ReactElement | null {
+import { useSaveSearch } from '../model/useSaveSearch';
+
+interface ListCaptionProps {
+  results: SearchResults;
+  view: ResultView;
+  onViewChange: (view: ResultView) => void;
+}
+
+/** Says from where distances are measured, and offers the action that the sheet's header lacks. */
+export function ListCaption({
+  results,
+  view,
+  onViewChange,
+}: ListCaptionProps): ReactElement | null {
   const { t } = useTranslation();
-  const criteria = useSearchCriteria();
+  const saveSearch = useSaveSearch(results);
   const { origin, resultSet } = results;
   if (!resultSet || resultSet.source === 'cache') return null;
   return (
@@ -20,12 +31,15 @@ export function ListCaption({ results }: { results: SearchResults }): ReactEleme
           {t(`map.origin.${origin.type}`, { place: origin.label })}
         </Text>
       )}
-      {resultSet.source === 'server' && (
+      {saveSearch && view === 'split' && (
         <TextLink
-          icon="bell-plus-outline"
-          label={t('map.sheet.save')}
-          onPress={() => openOrderForm(criteria)}
+          icon="format-list-bulleted"
+          label={t('map.sheet.list')}
+          onPress={() => onViewChange('list')}
         />
+      )}
+      {saveSearch && view === 'list' && (
+        <TextLink icon="bell-plus-outline" label={t('map.sheet.save')} onPress={saveSearch} />
       )}
     </View>
   );

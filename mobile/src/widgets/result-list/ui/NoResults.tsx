@@ -8,7 +8,7 @@ import {
   useIsShowingGermany,
   useSearchStore,
 } from '@/entities/search';
-import { CATEGORIES, type Relaxation } from '@/shared/api';
+import { CATEGORIES, type Relaxation, useIsOnline } from '@/shared/api';
 import { formatQuantity } from '@/shared/i18n';
 import { EmptyState, type EmptyStateProps } from '@/shared/ui';
 
@@ -21,10 +21,11 @@ interface NoResultsProps {
 export function NoResults({ relaxation, view }: NoResultsProps): ReactElement {
   const { t } = useTranslation();
   const { scope, filters, categories } = useSearchStore();
+  const isOnline = useIsOnline();
   const activeFilters = describeFilters(filters, categories);
   const isNationwide = useIsShowingGermany() || scope.type === 'nationwide';
 
-  function suggestChange(): Pick<EmptyStateProps, 'message' | 'action'> {
+  function suggestChange(): Required<Pick<EmptyStateProps, 'message' | 'action'>> {
     if (relaxation?.type === 'radius' && scope.type === 'radius') {
       const { radiusKm, totalCount } = relaxation;
       const radius = formatQuantity(radiusKm, 'km');
@@ -65,6 +66,7 @@ export function NoResults({ relaxation, view }: NoResultsProps): ReactElement {
     };
   }
 
+  const { message, action } = suggestChange();
   return (
     <EmptyState
       icon="map-search-outline"
@@ -72,11 +74,12 @@ export function NoResults({ relaxation, view }: NoResultsProps): ReactElement {
       isCompact={view !== 'list'}
       title={t(scope.type === 'radius' ? 'map.empty.titleInRadius' : 'map.empty.title')}
       secondaryAction={
-        activeFilters.length > 0
+        isOnline && activeFilters.length > 0
           ? { label: t('map.empty.resetFilters'), onPress: () => updateSearch({ filters: {} }) }
           : undefined
       }
-      {...suggestChange()}
+      message={message}
+      action={{ ...action, disabled: !isOnline }}
     />
   );
 }

@@ -11,7 +11,7 @@ import {
 } from '@/entities/search';
 import type { ListingSummary } from '@/shared/api';
 import { spacing } from '@/shared/theme';
-import { Banner, ErrorState, IconButton } from '@/shared/ui';
+import { ErrorState, RetryBanner } from '@/shared/ui';
 
 import { ListCaption } from './ListCaption';
 import { NoResults } from './NoResults';
@@ -23,9 +23,13 @@ const VISIBLE_CARD_COUNT = 5;
 interface ResultListProps {
   results: SearchResults;
   view: ResultView;
+  onViewChange: (view: ResultView) => void;
 }
 
-function ListPlaceholder({ results, view }: ResultListProps): ReactElement {
+function ListPlaceholder({
+  results,
+  view,
+}: Pick<ResultListProps, 'results' | 'view'>): ReactElement {
   const { t } = useTranslation();
   const { resultSet, error, retry, showLastResults } = results;
   if (error) {
@@ -54,22 +58,15 @@ function ListFooter({ results }: { results: SearchResults }): ReactElement | nul
   if (results.nextPageStatus === 'none') return null;
   if (results.nextPageStatus === 'available') return <SkeletonCards count={1} />;
   return (
-    <Banner
+    <RetryBanner
       icon="alert-outline"
       title={t('map.sheet.loadMoreFailed')}
-      action={
-        <IconButton
-          icon="refresh"
-          color="warning"
-          label={t('common.retry')}
-          onPress={results.loadNextPage}
-        />
-      }
+      onRetry={results.loadNextPage}
     />
   );
 }
 
-export function ResultList({ results, view }: ResultListProps): ReactElement {
+export function ResultList({ results, view, onViewChange }: ResultListProps): ReactElement {
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const criteria = useSearchCriteria();
   const sort = useSearchStore((state) => state.sort);
@@ -96,7 +93,9 @@ export function ResultList({ results, view }: ResultListProps): ReactElement {
       initialNumToRender={VISIBLE_CARD_COUNT}
       onEndReached={results.nextPageStatus === 'available' ? results.loadNextPage : undefined}
       onEndReachedThreshold={1}
-      ListHeaderComponent={<ListCaption results={results} />}
+      ListHeaderComponent={
+        <ListCaption results={results} view={view} onViewChange={onViewChange} />
+      }
       ListEmptyComponent={<ListPlaceholder results={results} view={view} />}
       ListFooterComponent={<ListFooter results={results} />}
       contentContainerStyle={styles.content}

@@ -9,7 +9,7 @@ import { defineStyles, radius, shadows, sheetSpring } from '@/shared/theme';
 
 import { ResultList } from './ResultList';
 import { SheetHeader } from './SheetHeader';
-import { SPLIT_SHARE, useCollapsedSheetHeight } from '../model/sheetGeometry';
+import { SPLIT_HEIGHT_RATIO, useCollapsedSheetHeight } from '../model/sheetGeometry';
 
 /** In the order of the snap points. */
 const VIEWS: readonly ResultView[] = ['map', 'split', 'list'];
@@ -40,7 +40,7 @@ export function ResultSheet({
   const { MapView } = useServices();
   const collapsedHeight = useCollapsedSheetHeight();
   const snapPoints = useMemo(
-    () => [collapsedHeight, Math.round(pageHeight * SPLIT_SHARE), pageHeight - listTop],
+    () => [collapsedHeight, Math.round(pageHeight * SPLIT_HEIGHT_RATIO), pageHeight - listTop],
     [collapsedHeight, listTop, pageHeight],
   );
   // The sheet ignores a new index until its entry animation has ended.
@@ -70,7 +70,7 @@ export function ResultSheet({
     >
       {view === 'list' && <View style={{ height: Math.max(headerHeight - listTop, 0) }} />}
       <SheetHeader results={results} view={view} onViewChange={onViewChange} />
-      <ResultList results={results} view={view} />
+      <ResultList results={results} view={view} onViewChange={onViewChange} />
     </BottomSheet>
   );
 }

@@ -11,16 +11,19 @@ import {
 import { formatQuantity } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
 import { spacing } from '@/shared/theme';
-import { Button, COMPACT_FONT_SCALE, IconButton, SheetHandle, Skeleton, Text } from '@/shared/ui';
+import {
+  Button,
+  COMPACT_FONT_SCALE,
+  IconButton,
+  SheetHandle,
+  SINGLE_LINE_PROPS,
+  Skeleton,
+  Text,
+} from '@/shared/ui';
 
 import { SortButton } from './SortButton';
 import { useCollapsedSheetHeight } from '../model/sheetGeometry';
-
-const LINE_PROPS = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
-};
+import { useSaveSearch } from '../model/useSaveSearch';
 
 function ResultCount({ results: { resultSet, error } }: { results: SearchResults }): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +37,7 @@ function ResultCount({ results: { resultSet, error } }: { results: SearchResults
   }
 
   return (
-    <Text role="heading" aria-live="polite" variant="heading" isNumeric {...LINE_PROPS}>
+    <Text role="heading" aria-live="polite" variant="heading" isNumeric {...SINGLE_LINE_PROPS}>
       {describeCount()}
     </Text>
   );
@@ -46,7 +49,7 @@ function ScopeCaption(): ReactElement {
   const scopeType = useIsShowingGermany() ? 'nationwide' : scope.type;
   const radius = scope.type === 'radius' ? formatQuantity(scope.radiusKm, 'km') : undefined;
   return (
-    <Text variant="bodySmall" color="textTertiary" {...LINE_PROPS}>
+    <Text variant="bodySmall" color="textTertiary" {...SINGLE_LINE_PROPS}>
       {t(`map.scope.${scopeType}`, { radius })}
     </Text>
   );
@@ -62,20 +65,23 @@ export function SheetHeader({ results, view, onViewChange }: SheetHeaderProps): 
   const { t } = useTranslation();
   const { MapView } = useServices();
   const collapsedHeight = useCollapsedSheetHeight();
+  const saveSearch = useSaveSearch(results);
 
   if (view === 'list') {
+    const canSort = results.resultSet ? results.resultSet.source === 'server' : !results.error;
     return (
       <View style={[styles.row, styles.listRow]}>
         <View style={styles.texts}>
           <ResultCount results={results} />
         </View>
-        {results.error === null && results.resultSet?.source !== 'cache' && <SortButton />}
+        {canSort && <SortButton />}
         {MapView && (
           <Button
             variant="outline"
             size="medium"
             icon="map-outline"
             label={t('map.sheet.map')}
+            maxFontScale={COMPACT_FONT_SCALE}
             onPress={() => onViewChange('map')}
           />
         )}
@@ -98,13 +104,24 @@ export function SheetHeader({ results, view, onViewChange }: SheetHeaderProps): 
             onPress={results.retry}
           />
         )}
-        <Button
-          variant="neutral"
-          size="medium"
-          icon="format-list-bulleted"
-          label={t('map.sheet.list')}
-          onPress={() => onViewChange('list')}
-        />
+        {view === 'split' && saveSearch ? (
+          <Button
+            size="medium"
+            icon="bell-plus-outline"
+            label={t('map.sheet.save')}
+            maxFontScale={COMPACT_FONT_SCALE}
+            onPress={saveSearch}
+          />
+        ) : (
+          <Button
+            variant="neutral"
+            size="medium"
+            icon="format-list-bulleted"
+            label={t('map.sheet.list')}
+            maxFontScale={COMPACT_FONT_SCALE}
+            onPress={() => onViewChange('list')}
+          />
+        )}
       </View>
     </View>
   );

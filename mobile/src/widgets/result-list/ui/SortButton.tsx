@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { updateSearch, useSearchStore } from '@/entities/search';
 import { Sort } from '@/shared/api';
 import { spacing } from '@/shared/theme';
-import { Button, PickerSheet } from '@/shared/ui';
+import { Button, COMPACT_FONT_SCALE, PickerSheet } from '@/shared/ui';
 
 export function SortButton(): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +19,7 @@ export function SortButton(): ReactElement {
         size="medium"
         icon="swap-vertical"
         label={label}
+        maxFontScale={COMPACT_FONT_SCALE}
         accessibilityLabel={t('map.sort.change', { sort: label })}
         onPress={() => setIsOpen(true)}
         style={styles.button}

@@ -8,19 +8,13 @@ import { CATEGORIES, type Category, type CategoryCounts } from '@/shared/api';
 import { formatNumber } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
 import { defineStyles, radius, sizes, spacing } from '@/shared/theme';
-import { COMPACT_FONT_SCALE, showToast, Skeleton, Text, Touchable } from '@/shared/ui';
+import { showToast, SINGLE_LINE_PROPS, Skeleton, Text, Touchable } from '@/shared/ui';
 
 import { useSurfaceStyle } from './useSurfaceStyle';
 
-const LINE_PROPS = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
-};
-
 interface CategoryTogglesProps {
-  /** Undefined while the results load. */
-  counts: CategoryCounts | undefined;
+  /** Undefined while the results load, and null if they have failed to. */
+  counts: CategoryCounts | null | undefined;
   isFloating: boolean;
 }
 
@@ -39,14 +33,14 @@ export function CategoryToggles({ counts, isFloating }: CategoryTogglesProps): R
   function renderCount(category: Category, isOn: boolean): ReactElement {
     if (!isOn)
       return (
-        <Text variant="captionStrong" color="textTertiary" {...LINE_PROPS}>
+        <Text variant="captionStrong" color="textTertiary" {...SINGLE_LINE_PROPS}>
           {t('map.header.categoryOff')}
         </Text>
       );
-    if (!counts) return <Skeleton width={22} height={12} />;
+    if (counts === undefined) return <Skeleton width={22} height={12} />;
     return (
-      <Text variant="label" isNumeric {...LINE_PROPS}>
-        {formatNumber(counts[category])}
+      <Text variant="label" isNumeric {...SINGLE_LINE_PROPS}>
+        {counts ? formatNumber(counts[category]) : '–'}
       </Text>
     );
   }
@@ -72,7 +66,11 @@ export function CategoryToggles({ counts, isFloating }: CategoryTogglesProps): R
               <CategoryDisc category={category} variant={isOn ? 'filled' : 'outlined'} />
               {renderCount(category, isOn)}
             </View>
-            <Text variant="caption" color={isOn ? 'textSecondary' : 'textTertiary'} {...LINE_PROPS}>
+            <Text
+              variant="caption"
+              color={isOn ? 'textSecondary' : 'textTertiary'}
+              {...SINGLE_LINE_PROPS}
+            >
               {t(`listing.categoryShort.${category}`)}
             </Text>
           </Touchable>

@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeFilters, removeFilter } from '@/entities/filter';
-import { type ResultSet, type ResultView, updateSearch, useSearchStore } from '@/entities/search';
+import {
+  type ResultView,
+  type SearchResults,
+  updateSearch,
+  useSearchStore,
+} from '@/entities/search';
 import { useIsOnline } from '@/shared/api';
 import { defineStyles, sizes, spacing } from '@/shared/theme';
 import { OfflineBanner, RemovableChip, ScrollingRow } from '@/shared/ui';
@@ -20,7 +25,7 @@ export function useMinHeaderHeight(): number {
 
 interface SearchHeaderProps {
   view: ResultView;
-  resultSet: ResultSet | undefined;
+  results: SearchResults;
   onHeightChange: (height: number) => void;
   /** A banner below the controls. */
   children: ReactNode;
@@ -28,7 +33,7 @@ interface SearchHeaderProps {
 
 export function SearchHeader({
   view,
-  resultSet,
+  results: { resultSet, error },
   onHeightChange,
   children,
 }: SearchHeaderProps): ReactElement {
@@ -41,6 +46,7 @@ export function SearchHeader({
   const categories = useSearchStore((state) => state.categories);
   const activeFilters = describeFilters(filters, categories);
   const isFloating = view !== 'list';
+  const counts = resultSet?.countsByCategory ?? (error ? null : undefined);
   const isFromCache = resultSet !== undefined && resultSet.source !== 'server';
 
   return (
@@ -49,7 +55,7 @@ export function SearchHeader({
       style={[styles.header, !isFloating && styles.opaque, { paddingTop: insets.top + spacing.xs }]}
     >
       <SearchSummaryBar filterCount={activeFilters.length} isFloating={isFloating} />
-      {isOnline && <CategoryToggles counts={resultSet?.countsByCategory} isFloating={isFloating} />}
+      {isOnline && <CategoryToggles counts={counts} isFloating={isFloating} />}
       {isOnline && (scope.type === 'radius' || activeFilters.length > 0) && (
         <ScrollingRow>
           {scope.type === 'radius' && <RadiusButton area={scope} view={view} />}

@@ -78,7 +78,7 @@ export function SearchSummaryBar({ filterCount, isFloating }: SearchSummaryBarPr
             iconSize={sizes.iconMedium}
             color="textTertiary"
             label={t('map.header.clear')}
-            onPress={() => updateSearch({ q: '', scope: { type: 'map' }, newListingIds: [] })}
+            onPress={() => updateSearch({ q: '', scope: { type: 'map' } })}
           />
         ) : null}
       </View>

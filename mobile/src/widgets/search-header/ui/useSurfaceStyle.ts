@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 
 import { defineStyles, shadows, sizes } from '@/shared/theme';
 
-/** The header's controls float above the map, and lie flat above the list. */
+/** The header's controls have a shadow above the map, and none above the list. */
 export function useSurfaceStyle(isFloating: boolean): ViewStyle {
   const styles = useStyles();
   return isFloating ? styles.floating : styles.flat;

@@ -5,7 +5,7 @@ import { useIsOnline } from '@/shared/api';
 import type { MailDraft } from '@/shared/services';
 import { Button, type ButtonProps } from '@/shared/ui';
 
-import { useHandovers } from '../../model/useHandovers';
+import { useExternalActions } from '../../model/useExternalActions';
 import { ButtonPair } from '../parts/ButtonPair';
 
 interface ContactButtonsProps {
@@ -15,7 +15,7 @@ interface ContactButtonsProps {
 
 export function ContactButtons({ phone, enquiry }: ContactButtonsProps): ReactElement | null {
   const { t } = useTranslation();
-  const { callPhone, composeMail } = useHandovers();
+  const { callPhone, composeMail } = useExternalActions();
   const isOnline = useIsOnline();
   const callAction: ButtonProps | null = phone
     ? {

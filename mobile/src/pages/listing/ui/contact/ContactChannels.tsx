@@ -6,7 +6,7 @@ import type { Contact } from '@/shared/api';
 import { spacing } from '@/shared/theme';
 import { Icon, type IconName, RowGroup, Text, Touchable } from '@/shared/ui';
 
-import { useHandovers } from '../../model/useHandovers';
+import { useExternalActions } from '../../model/useExternalActions';
 
 /** Unlike `new URL`, this cannot throw on an address that was edited in the database. */
 function getHost(url: string): string {
@@ -43,7 +43,7 @@ function ChannelRow({
 
 export function ContactChannels({ contact }: { contact: Contact }): ReactElement | null {
   const { t } = useTranslation();
-  const { copyText, openWebsite } = useHandovers();
+  const { copyText, openWebsite } = useExternalActions();
   const { phone, email, website } = contact;
   if (!phone && !email && !website) return null;
 

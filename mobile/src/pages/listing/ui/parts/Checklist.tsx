@@ -6,7 +6,7 @@ import { type ColorName, defineStyles, radius, spacing } from '@/shared/theme';
 import { Text } from '@/shared/ui';
 
 import { useHasLargeText } from './useHasLargeText';
-import { type Feature, getSpokenLabel } from '../../model/features';
+import { type Feature, getAccessibilityLabel } from '../../model/features';
 
 const MAX_HALF_ROW_LENGTH = 15;
 
@@ -31,7 +31,7 @@ export function Checklist({ features }: { features: Feature[] }): ReactElement {
           key={feature.label}
           accessible
           role="listitem"
-          aria-label={getSpokenLabel(feature)}
+          aria-label={getAccessibilityLabel(feature)}
           style={[styles.cell, { minWidth }]}
         >
           <View style={[styles.entry, feature.isMatch && styles.match]}>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { defineStyles, radius, sizes, spacing } from '@/shared/theme';
 import { Icon, Text } from '@/shared/ui';
 
-import { type Feature, getSpokenLabel } from '../../model/features';
+import { type Feature, getAccessibilityLabel } from '../../model/features';
 
 function Tag({ feature }: { feature: Feature }): ReactElement {
   const styles = useStyles();
@@ -15,7 +15,7 @@ function Tag({ feature }: { feature: Feature }): ReactElement {
     <View
       accessible
       role="listitem"
-      aria-label={getSpokenLabel(feature)}
+      aria-label={getAccessibilityLabel(feature)}
       style={[styles.tag, isMatch && styles.match]}
     >
       {icon && <Icon name={icon} size={sizes.iconSmall} color={color} />}

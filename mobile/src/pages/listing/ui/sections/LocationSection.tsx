@@ -7,11 +7,10 @@ import { useServices } from '@/shared/services';
 import { sizes, spacing } from '@/shared/theme';
 import { AreaMap, IconButton, ListRow, RowGroup, Section, Text } from '@/shared/ui';
 
-import { buildSiteMarker, getSiteBbox, listConnections } from '../../model/location';
+import { buildSiteMarker, getSiteBbox, listSiteDistances } from '../../model/location';
 import type { ListingProps } from '../listingProps';
 
 const MAP_HEIGHT = 160;
-const MAP_RADIUS_KM = 8;
 
 function openSiteMap(listingId: string): void {
   router.navigate({ pathname: '/listing/[id]/map', params: { id: listingId } });
@@ -20,7 +19,7 @@ function openSiteMap(listingId: string): void {
 export function LocationSection({ listing, values }: ListingProps): ReactElement | null {
   const { t } = useTranslation();
   const hasMap = useServices().MapView !== null;
-  const connections = listConnections(listing, values);
+  const connections = listSiteDistances(listing, values);
   if (!hasMap && connections.length === 0) return null;
   return (
     <Section
@@ -31,7 +30,7 @@ export function LocationSection({ listing, values }: ListingProps): ReactElement
       <RowGroup>
         {hasMap && (
           <AreaMap
-            target={getSiteBbox(listing, MAP_RADIUS_KM)}
+            target={getSiteBbox(listing)}
             height={MAP_HEIGHT}
             markers={[buildSiteMarker(listing)]}
           >

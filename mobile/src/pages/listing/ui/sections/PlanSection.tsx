@@ -5,7 +5,7 @@ import { describeFact, describeFacts, type FactValues } from '@/entities/listing
 import { Badge, ListRow, RowGroup, Section } from '@/shared/ui';
 
 import { listLandUses } from '../../model/features';
-import { useHandovers } from '../../model/useHandovers';
+import { useExternalActions } from '../../model/useExternalActions';
 import { FactRows } from '../parts/FactRows';
 import { TagList } from '../parts/TagList';
 
@@ -14,7 +14,7 @@ const PENDING_BADGE = { tone: 'warning', icon: 'progress-clock' } as const;
 
 export function PlanSection({ values }: { values: FactValues }): ReactElement | null {
   const { t } = useTranslation();
-  const { openWebsite } = useHandovers();
+  const { openWebsite } = useExternalActions();
   const { planStatus, planUrl } = values;
   const status = describeFact(values, 'planStatus');
   const landUses = listLandUses(values);

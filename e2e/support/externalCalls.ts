@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 /** Returns what the preview has handed to other apps, oldest first. */
-export function getHandovers(page: Page) {
-  return page.evaluate(() => window.handovers);
+export function getExternalCalls(page: Page) {
+  return page.evaluate(() => window.externalCalls);
 }
 
 /** Makes the preview behave like a phone without apps for `targets`. */

@@ -9,7 +9,7 @@ import { buildPhoneUrl } from './contacts';
 
 type CopiedContent = 'coordinates' | 'phone' | 'email' | 'enquiry' | 'link';
 
-interface Handovers {
+interface ExternalActions {
   copyText: (text: string, content: CopiedContent) => Promise<void>;
   openRoute: (listing: ListingDetail) => Promise<void>;
   callPhone: (phone: string) => Promise<void>;
@@ -19,7 +19,7 @@ interface Handovers {
 }
 
 /** Actions that open another app. Where none opens, they copy the content and show a toast. */
-export function useHandovers(): Handovers {
+export function useExternalActions(): ExternalActions {
   const { t } = useTranslation();
   const { clipboard, links, mail, share } = useServices();
 
