@@ -137,7 +137,7 @@ defineScreenshots('search order form', async ({ page, t, captureScreen }) => {
   await selectOption(t('orders.area.type.polygon'));
   await pressButton(page, t('orders.area.startDrawing'));
   await traceLoop(page, { y: 360, turns: 0.9 });
-  await captureScreen('17-drawing');
+  await captureScreen('17-drawing', { isDragging: true });
 
   await page.mouse.up();
   await expect(page.getByText(t('orders.area.change.polygon'))).toBeVisible();

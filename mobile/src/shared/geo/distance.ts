@@ -16,12 +16,3 @@ export function buildCircleRing(centre: Coordinate, radiusKm: number): Coordinat
     return destination(centre, radiusKm, bearing).geometry.coordinates as Coordinate;
   });
 }
-
-export function roundCoordinate([lon, lat]: Coordinate, decimalCount: number): Coordinate {
-  return [Number(lon.toFixed(decimalCount)), Number(lat.toFixed(decimalCount))];
-}
-
-/** Rounds the device position to 0.01°. Whatever is stored or derived from it uses this value. */
-export function coarsenPosition(position: Coordinate): Coordinate {
-  return roundCoordinate(position, 2);
-}

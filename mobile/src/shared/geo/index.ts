@@ -4,3 +4,4 @@ export * from './distance';
 export * from './germany';
 export * from './mercator';
 export * from './region';
+export * from './rounding';

@@ -19,6 +19,8 @@ export const sizes = {
   buttonMedium: 44,
   textField: 48,
   searchBar: 52,
+  /** A wide button moves to its own row rather than leave a text less than this. */
+  minTextBesideButton: 130,
   chip: 36,
   badge: 22,
   navigationBar: 52,

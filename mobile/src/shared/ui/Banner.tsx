@@ -2,13 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinParts } from '../lib';
-import { radius, shadows, spacing, useTheme } from '../theme';
+import { radius, shadows, sizes, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
-
-/** A wide `action` moves to its own row rather than leave the texts less than this. */
-const MIN_TEXT_WIDTH = 140;
 
 export interface BannerProps {
   icon: IconName;
@@ -69,6 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   floating: { boxShadow: shadows.floating },
-  texts: { flex: 1, minWidth: MIN_TEXT_WIDTH, paddingVertical: spacing.xxs },
+  texts: { flex: 1, minWidth: sizes.minTextBesideButton, paddingVertical: spacing.xxs },
   action: { marginLeft: 'auto' },
 });

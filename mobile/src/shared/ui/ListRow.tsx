@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useHasVeryLargeText } from './largeText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,9 +30,10 @@ export function ListRow({
   onPress,
   actionIcon = 'chevron-right',
 }: ListRowProps): ReactElement {
+  const isStacked = useHasVeryLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} /> : leading}
+      {!isStacked && (icon ? <IconTile icon={icon} /> : leading)}
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
         {subtitle ? (
@@ -39,8 +41,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && trailing}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isStacked ? <View style={styles.trailing}>{trailing}</View> : null}
     </>
   );
   if (!onPress)
@@ -66,6 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignItems: 'flex-start' },
   trailing: { maxWidth: '45%' },
 });

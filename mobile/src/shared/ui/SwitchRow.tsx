@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { defineStyles, durationsMs, radius, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { useHasVeryLargeText } from './largeText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,6 +30,7 @@ export function SwitchRow({
   trailing,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useHasVeryLargeText();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_OFFSET_X : 0, { duration: durationsMs.fast }) },
@@ -43,7 +45,7 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      {icon && <Icon name={icon} color="textSecondary" />}
+      {icon && !isStacked && <Icon name={icon} color="textSecondary" />}
       <View style={styles.texts}>
         <Text variant="label">{label}</Text>
         {description ? (
@@ -51,8 +53,9 @@ export function SwitchRow({
             {description}
           </Text>
         ) : null}
+        {isStacked && trailing}
       </View>
-      {trailing}
+      {!isStacked && trailing}
       <View style={[styles.track, isOn && styles.trackOn]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>

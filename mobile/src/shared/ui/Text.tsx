@@ -6,6 +6,8 @@ import { type ColorName, type TextVariant, typography, useTheme } from '../theme
 
 /** Twice the normal size, which is what WCAG asks for. */
 export const MAX_FONT_SCALE = 2;
+/** Headings start large, so they grow less, as they do in both systems' own apps. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.5, title: 1.6 };
 /** For labels in bars and tiles whose width cannot grow. */
 export const COMPACT_FONT_SCALE = 1.2;
 /** Props for a text that shrinks to stay on one line of a bar or tile. */
@@ -34,7 +36,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <PaperText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       android_hyphenationFrequency="normal"
       style={[
         typography[variant],

@@ -84,7 +84,10 @@ const useStyles = defineStyles(({ colors }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     minHeight: 56,
     padding: spacing.xs,
     paddingLeft: spacing.md,
@@ -92,5 +95,5 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.hero,
     boxShadow: shadows.floating,
   },
-  texts: { flex: 1, paddingVertical: spacing.xxs },
+  texts: { flex: 1, minWidth: sizes.minTextBesideButton, paddingVertical: spacing.xxs },
 }));

@@ -13,6 +13,7 @@ export * from './FieldError';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './largeText';
 export * from './ListRow';
 export * from './ModalSheet';
 export * from './NavigationBar';

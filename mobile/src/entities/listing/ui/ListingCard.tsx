@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ListingSummary } from '@/shared/api';
 import { formatDistance } from '@/shared/i18n';
 import { defineStyles, radius, shadows, sizes, spacing } from '@/shared/theme';
-import { Badge, Icon, Skeleton, Text, Touchable } from '@/shared/ui';
+import { Badge, Icon, Skeleton, Text, Touchable, useHasVeryLargeText } from '@/shared/ui';
 
 import { CategoryBadge } from './CategoryBadge';
 import { KeyFigureText } from './KeyFigureText';
@@ -30,13 +30,20 @@ export function ListingCard({
 }: ListingCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const needsFullWidth = useHasVeryLargeText();
   const factLines = [describeCardFacts(listing), describeDivisibility(listing.facts)].filter(
     Boolean,
   );
   return (
     <View>
       <Touchable role="link" onPress={onPress} style={styles.card}>
-        <ListingImage source={listing.thumbnail} category={listing.category} style={styles.image} />
+        {!needsFullWidth && (
+          <ListingImage
+            source={listing.thumbnail}
+            category={listing.category}
+            style={styles.image}
+          />
+        )}
         <View style={styles.content}>
           <View style={styles.badges}>
             <CategoryBadge category={listing.category} />
@@ -44,7 +51,7 @@ export function ListingCard({
             {listing.status === 'reserved' && <Badge label={t('listing.status.reserved')} />}
           </View>
           <View>
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" numberOfLines={needsFullWidth ? undefined : 2}>
               {listing.name}
             </Text>
             <View style={styles.location}>

@@ -8,7 +8,7 @@ import type { Bbox, Coordinate } from '@/shared/api';
 import { convertViewPoint, type Point, type Size } from '@/shared/geo';
 import { useServices } from '@/shared/services';
 import { defineStyles, radius, shadows, spacing } from '@/shared/theme';
-import { Banner, Button, Icon, Text, useOverlay } from '@/shared/ui';
+import { Banner, Button, COMPACT_FONT_SCALE, Icon, Text, useOverlay } from '@/shared/ui';
 
 import { StrokeCanvas } from './StrokeCanvas';
 import { closeStroke, type RegionErrorCode } from '../model/closeStroke';
@@ -78,10 +78,18 @@ export function DrawOverlay({
                 <Icon name="gesture" size={26} color="brand" />
               </View>
               <View style={styles.instructionTexts}>
-                <Text variant="bodyStrong" color="onHero">
+                <Text
+                  variant="bodyStrong"
+                  color="onHero"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
                   {t('map.draw.title')}
                 </Text>
-                <Text variant="bodySmall" color="onHeroMuted">
+                <Text
+                  variant="bodySmall"
+                  color="onHeroMuted"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
                   {hint ?? t('map.draw.hint')}
                 </Text>
               </View>

@@ -6,7 +6,7 @@ import { useDistanceText } from '@/entities/device-position';
 import { KeyFigureText, ListingImage, type ListingPreview } from '@/entities/listing';
 import { joinParts } from '@/shared/lib';
 import { radius, spacing } from '@/shared/theme';
-import { Badge, Text } from '@/shared/ui';
+import { Badge, Text, useHasVeryLargeText } from '@/shared/ui';
 
 export const ROW_IMAGE_BOX = { width: 72, height: 64, borderRadius: radius.small };
 
@@ -19,17 +19,24 @@ export function RowContent({ listing, isDisabled = false }: RowContentProps): Re
   const { t } = useTranslation();
   const { category, city, name, status, thumbnail } = listing;
   const distance = useDistanceText(listing);
+  const needsFullWidth = useHasVeryLargeText();
   const isMuted = isDisabled || status === 'withdrawn';
   return (
     <View style={styles.content}>
-      <ListingImage
-        source={thumbnail}
-        category={category}
-        iconSize={26}
-        style={[styles.image, isMuted && styles.mutedImage]}
-      />
+      {!needsFullWidth && (
+        <ListingImage
+          source={thumbnail}
+          category={category}
+          iconSize={26}
+          style={[styles.image, isMuted && styles.mutedImage]}
+        />
+      )}
       <View style={styles.texts}>
-        <Text variant="label" color={isMuted ? 'textTertiary' : 'textPrimary'} numberOfLines={2}>
+        <Text
+          variant="label"
+          color={isMuted ? 'textTertiary' : 'textPrimary'}
+          numberOfLines={needsFullWidth ? undefined : 2}
+        >
           {name}
         </Text>
         <Text variant="caption" color="textTertiary">

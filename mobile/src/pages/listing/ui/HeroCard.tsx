@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import type { Category, Offer } from '@/shared/api';
 import { formatPercent } from '@/shared/i18n';
 import { darkTheme, defineStyles, radius, sizes, spacing } from '@/shared/theme';
-import { Badge, Text } from '@/shared/ui';
+import { Badge, Text, useHasLargeText } from '@/shared/ui';
 
-import { useHasLargeText } from './parts/useHasLargeText';
 import type { Capacity, Hero } from '../model/hero';
 
 interface CapacityBarProps {

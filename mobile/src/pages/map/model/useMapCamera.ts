@@ -22,7 +22,7 @@ const VIEWPORT_DEBOUNCE_MS = 200;
 /** Clusters split a little before each whole zoom level, where their cells are at their largest. */
 const CLUSTER_ZOOM_OFFSET = 0.2;
 /** Keeps a fitted area's markers clear of the button that floats above the half-open sheet. */
-const SPLIT_BOTTOM_PADDING = spacing.xxxl;
+const SPLIT_BOTTOM_PADDING = 40;
 
 interface MapCameraControl {
   cameraRef: RefObject<MapCamera | null>;
@@ -49,11 +49,12 @@ export function useMapCamera(pageSize: Size, headerHeight: number): MapCameraCon
   const viewportPadding = { top: minHeaderHeight, bottom: 0, horizontal: 0 };
 
   function getPadding(view: ResultView, margin: number = spacing.xs): Padding {
+    const top = headerHeight - spacing.sm + margin;
+    if (view === 'split')
+      return { top: splitOffset + top, bottom: SPLIT_BOTTOM_PADDING, horizontal: margin };
     // Leaves room for a row of chips, which a later filter would put over the fitted area.
-    const top = Math.max(headerHeight - spacing.sm, minHeaderHeight + sizes.chip);
-    return view === 'split'
-      ? { top: splitOffset + top, bottom: SPLIT_BOTTOM_PADDING, horizontal: margin }
-      : { top: top + margin, bottom: margin, horizontal: margin };
+    const minTop = minHeaderHeight + sizes.chip + margin;
+    return { top: Math.max(top, minTop), bottom: margin, horizontal: margin };
   }
 
   const [initialBounds] = useState(() => {

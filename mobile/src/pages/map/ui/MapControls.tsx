@@ -7,7 +7,7 @@ import { getFixedArea, type ResultView, updateSearch, useSearchStore } from '@/e
 import { NearMeButton } from '@/features/locate-user';
 import { type Bbox, useIsOnline } from '@/shared/api';
 import { spacing } from '@/shared/theme';
-import { Button } from '@/shared/ui';
+import { Button, COMPACT_FONT_SCALE } from '@/shared/ui';
 
 interface MapControlsProps {
   view: ResultView;
@@ -37,6 +37,7 @@ export function MapControls({
           size="medium"
           icon="close"
           label={t('map.controls.clearArea')}
+          maxFontScale={COMPACT_FONT_SCALE}
           disabled={!isOnline}
           onPress={() => updateSearch({ scope: { type: 'map' }, requestedView: 'map' })}
         />
@@ -46,6 +47,7 @@ export function MapControls({
           size="medium"
           icon="gesture"
           label={t('map.controls.draw')}
+          maxFontScale={COMPACT_FONT_SCALE}
           disabled={!isOnline}
           onPress={onDraw}
         />

@@ -5,7 +5,7 @@ import Svg, { Polygon } from 'react-native-svg';
 
 import { formatGermanyOutline } from '@/shared/geo';
 import { spacing, useTheme } from '@/shared/theme';
-import { Card, Text } from '@/shared/ui';
+import { Card, Text, useHasVeryLargeText } from '@/shared/ui';
 
 const SIZE = { width: 96, height: 128 };
 const OUTLINE_POINTS = formatGermanyOutline(SIZE);
@@ -14,17 +14,20 @@ const OUTLINE_POINTS = formatGermanyOutline(SIZE);
 export function NationwidePreview(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const needsFullWidth = useHasVeryLargeText();
   return (
     <Card style={styles.card}>
-      <Svg {...SIZE}>
-        <Polygon
-          points={OUTLINE_POINTS}
-          fill={colors.regionFill}
-          stroke={colors.regionStroke}
-          strokeWidth={1.5}
-          strokeLinejoin="round"
-        />
-      </Svg>
+      {!needsFullWidth && (
+        <Svg {...SIZE}>
+          <Polygon
+            points={OUTLINE_POINTS}
+            fill={colors.regionFill}
+            stroke={colors.regionStroke}
+            strokeWidth={1.5}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{t('map.area.nationwide')}</Text>
         <Text variant="bodySmall" color="textTertiary">

@@ -4,7 +4,7 @@ export const detail = {
   shareFailed: 'Teilen nicht möglich',
   navigate: 'Route',
   picture: 'Bild {{number}} von {{total}}',
-  distance: '{{distance}} entfernt',
+  distance: '{{distance}}\u00A0entfernt',
   source: 'Quelle: {{source}}',
   updatedAt: 'Aktualisiert am {{date}}',
   disclaimer: 'Angaben ohne Gewähr',

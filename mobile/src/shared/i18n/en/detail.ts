@@ -6,7 +6,7 @@ export const detail: typeof german = {
   shareFailed: 'Could not share',
   navigate: 'Navigate',
   picture: 'Picture {{number}} of {{total}}',
-  distance: '{{distance}} away',
+  distance: '{{distance}}\u00A0away',
   source: 'Source: {{source}}',
   updatedAt: 'Updated on {{date}}',
   disclaimer: 'No guarantee of accuracy',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ResultView, SearchResults } from '@/entities/search';
 import { sizes, spacing } from '@/shared/theme';
-import { Text, TextLink } from '@/shared/ui';
+import { COMPACT_FONT_SCALE, Text, TextLink } from '@/shared/ui';
 
 import { useSaveSearch } from '../model/useSaveSearch';
 
@@ -27,7 +27,12 @@ export function ListCaption({
   return (
     <View style={styles.row}>
       {resultSet.totalCount > 0 && (
-        <Text variant="caption" color="textTertiary" style={styles.origin}>
+        <Text
+          variant="caption"
+          color="textTertiary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.origin}
+        >
           {t(`map.origin.${origin.type}`, { place: origin.label })}
         </Text>
       )}

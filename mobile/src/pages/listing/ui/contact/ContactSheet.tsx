@@ -5,7 +5,14 @@ import { View } from 'react-native';
 import { type ListingDetail, useIsOnline } from '@/shared/api';
 import type { MailDraft } from '@/shared/services';
 import { defineStyles, radius, spacing } from '@/shared/theme';
-import { Banner, IconTile, ModalSheet, SegmentedControl, Text } from '@/shared/ui';
+import {
+  Banner,
+  IconTile,
+  ModalSheet,
+  SegmentedControl,
+  Text,
+  useHasVeryLargeText,
+} from '@/shared/ui';
 
 import { ContactButtons } from './ContactButtons';
 import { ContactChannels } from './ContactChannels';
@@ -51,6 +58,7 @@ export function ContactSheet({
   onClose,
 }: ContactSheetProps): ReactElement | null {
   const { t } = useTranslation();
+  const needsFullWidth = useHasVeryLargeText();
   const styles = useStyles();
   const contact = listing.contacts[contactIndex];
   if (!contact) return null;
@@ -75,7 +83,7 @@ export function ContactSheet({
         />
       )}
       <View style={styles.summary}>
-        <IconTile icon={icon} tone={listing.category} size="large" />
+        {!needsFullWidth && <IconTile icon={icon} tone={listing.category} size="large" />}
         <View accessible style={styles.names}>
           <Text variant="heading">{title}</Text>
           {subtitle ? (

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import { FlagIcon } from '@/entities/listing';
 import { type ColorName, defineStyles, radius, spacing } from '@/shared/theme';
-import { Text } from '@/shared/ui';
+import { Text, useHasLargeText } from '@/shared/ui';
 
-import { useHasLargeText } from './useHasLargeText';
 import { type Feature, getAccessibilityLabel } from '../../model/features';
 
 const MAX_HALF_ROW_LENGTH = 15;

@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Fact } from '@/entities/listing';
 import { spacing } from '@/shared/theme';
-import { Card, Icon, Section, Text } from '@/shared/ui';
-
-import { useHasLargeText } from '../parts/useHasLargeText';
+import { Card, Icon, Section, Text, useHasLargeText } from '@/shared/ui';
 
 interface TileSectionProps {
   title: string;
