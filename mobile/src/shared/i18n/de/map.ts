@@ -8,7 +8,7 @@ export const map = {
   scope: {
     map: 'im Kartenausschnitt',
     viewport: 'im gespeicherten Ausschnitt',
-    polygon: 'im gezeichneten Gebiet',
+    polygon: 'in Ihrem Gebiet',
     radius: 'im Umkreis von {{radius}}',
     nationwide: 'in Deutschland',
   },
@@ -39,9 +39,9 @@ export const map = {
     clusterTitle: '{{count, number}} Einträge an diesem Ort',
   },
   location: {
-    denied: 'Standortzugriff ist aus',
-    servicesOff: 'Ortungsdienste sind aus',
-    showingGermany: 'Sie sehen ganz Deutschland.',
+    denied: 'Standort ist aus',
+    servicesOff: 'Ortung ist aus',
+    showingGermany: 'Sie sehen Deutschland.',
     hint: 'Nötig für Treffer in Ihrer Nähe.',
     unavailable: 'Standort nicht gefunden',
     unavailableHint: 'Bitte versuchen Sie es gleich noch einmal.',
