@@ -1,3 +1,3 @@
 import { DATABASE_URL, DEV_SERVER_CARGO_ARGUMENTS, runCargo } from './environment';
 
-runCargo([...DEV_SERVER_CARGO_ARGUMENTS, 'add-listing'], DATABASE_URL);
+runCargo([...DEV_SERVER_CARGO_ARGUMENTS, 'add-listing', ...process.argv.slice(2)], DATABASE_URL);

@@ -29,12 +29,12 @@ export function buildDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-/** Runs cargo with the script's own arguments appended, and exits with its status. */
-export function runCargo(cargoArguments: string[], databaseUrl: string): never {
-  const { status, error } = spawnSync('cargo', [...cargoArguments, ...process.argv.slice(2)], {
+/** Runs cargo, and exits with its status if it fails. */
+export function runCargo(cargoArguments: string[], databaseUrl: string): void {
+  const { status, error } = spawnSync('cargo', cargoArguments, {
     stdio: 'inherit',
     env: { ...process.env, DATABASE_URL: databaseUrl },
   });
   if (error) throw error;
-  process.exit(status ?? 1);
+  if (status !== 0) process.exit(status ?? 1);
 }

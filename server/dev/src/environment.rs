@@ -31,10 +31,15 @@ pub fn build_environment(variables: impl IntoIterator<Item = (String, String)>) 
 
 /// Creates the database if it is missing, and migrates it.
 pub async fn prepare_database(database_url: &str) -> anyhow::Result<PgPool> {
+    create_database(database_url).await?;
+    open_database(database_url).await
+}
+
+/// Does nothing if the database exists.
+pub async fn create_database(database_url: &str) -> anyhow::Result<()> {
     create_missing_database(database_url)
         .await
-        .map_err(|error| explain_database_error(&error))?;
-    open_database(database_url).await
+        .map_err(|error| explain_database_error(&error))
 }
 
 /// Does nothing if the database is missing.

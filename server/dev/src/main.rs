@@ -23,7 +23,7 @@ use sqlx::PgPool;
 
 use crate::accounts::create_test_accounts;
 use crate::benchmark::run_radar_benchmark;
-use crate::environment::{build_environment, drop_database, prepare_database};
+use crate::environment::{build_environment, create_database, drop_database, prepare_database};
 use crate::import::{import_generated_listings, import_samples_if_empty, write_catalogue};
 use crate::routes::{DevState, build_dev_router};
 use crate::samples::geography::Geography;
@@ -38,6 +38,8 @@ enum Command {
         #[arg(long)]
         reset_database: bool,
     },
+    /// Create the database if it is missing
+    CreateDatabase,
     /// Write the sample catalogue as listings.csv and pois.csv
     WriteCatalogue {
         /// Multiplies the number of listings
@@ -82,6 +84,7 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
             }
             run_dev_server(&environment, prepare_database(&database_url).await?).await
         }
+        Command::CreateDatabase => create_database(&database_url).await,
         Command::WriteCatalogue {
             scale,
             output_directory,
