@@ -20,7 +20,9 @@ pub struct EventClient {
 impl TestApp {
     pub async fn start_event_listener(&self) {
         let listener = EventListener::connect(self.state.clone()).await.unwrap();
-        tokio::spawn(listener.forward_notifications());
+        // An open connection would keep SQLx from dropping the test's database.
+        let mut pool_closed = self.state.pool.close_event();
+        tokio::spawn(async move { pool_closed.do_until(listener.forward_notifications()).await });
     }
 
     pub async fn open_socket(&self) -> EventClient {
