@@ -129,7 +129,7 @@ describe('the Search tab', () => {
     fireEvent(screen.getByLabelText(FIELD_LABEL), 'submitEditing');
     await layOutMap();
 
-    await waitFor(() => expect(screen.getByText('7 results')).toBeOnTheScreen());
+    expect(await screen.findByText('7 results')).toBeOnTheScreen();
   });
 
   it('searches around the best place when submitted text matches no entry', async () => {

@@ -2,28 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  type ResultView,
-  type SearchResults,
-  useIsShowingGermany,
-  useSearchStore,
-} from '@/entities/search';
+import { type SearchResults, useIsShowingGermany, useSearchStore } from '@/entities/search';
 import { formatQuantity } from '@/shared/i18n';
-import { useServices } from '@/shared/services';
 import { spacing } from '@/shared/theme';
-import {
-  Button,
-  COMPACT_FONT_SCALE,
-  IconButton,
-  SheetHandle,
-  SINGLE_LINE_PROPS,
-  Skeleton,
-  Text,
-} from '@/shared/ui';
+import { SheetHandle, SINGLE_LINE_PROPS, Skeleton, Text } from '@/shared/ui';
 
-import { SortButton } from './SortButton';
+import { ListActions, MapActions, type SheetActionsProps } from './SheetActions';
 import { useCollapsedSheetHeight } from '../model/sheetGeometry';
-import { useSaveSearch } from '../model/useSaveSearch';
 
 function ResultCount({ results: { resultSet, error } }: { results: SearchResults }): ReactElement {
   const { t } = useTranslation();
@@ -55,73 +40,20 @@ function ScopeCaption(): ReactElement {
   );
 }
 
-interface SheetHeaderProps {
-  results: SearchResults;
-  view: ResultView;
-  onViewChange: (view: ResultView) => void;
-}
-
-export function SheetHeader({ results, view, onViewChange }: SheetHeaderProps): ReactElement {
-  const { t } = useTranslation();
-  const { MapView } = useServices();
+/** The count stays mounted in every view, so a screen reader keeps its focus on it. */
+export function SheetHeader(props: SheetActionsProps): ReactElement {
+  const { results, view } = props;
   const collapsedHeight = useCollapsedSheetHeight();
-  const saveSearch = useSaveSearch(results);
-
-  if (view === 'list') {
-    const canSort = results.resultSet ? results.resultSet.source === 'server' : !results.error;
-    return (
-      <View style={[styles.row, styles.listRow]}>
-        <View style={styles.texts}>
-          <ResultCount results={results} />
-        </View>
-        {canSort && <SortButton />}
-        {MapView && (
-          <Button
-            variant="outline"
-            size="medium"
-            icon="map-outline"
-            label={t('map.sheet.map')}
-            maxFontScale={COMPACT_FONT_SCALE}
-            onPress={() => onViewChange('map')}
-          />
-        )}
-      </View>
-    );
-  }
+  const isList = view === 'list';
   return (
-    <View style={[{ height: collapsedHeight }, view === 'split' && styles.splitHeader]}>
-      <SheetHandle />
-      <View style={[styles.row, styles.mapRow]}>
+    <View style={[!isList && { height: collapsedHeight }, view === 'split' && styles.splitHeader]}>
+      {!isList && <SheetHandle />}
+      <View style={[styles.row, isList ? styles.listRow : styles.mapRow]}>
         <View style={styles.texts}>
           <ResultCount results={results} />
-          <ScopeCaption />
+          {!isList && <ScopeCaption />}
         </View>
-        {view === 'map' && results.error && !results.resultSet && (
-          <IconButton
-            variant="tonal"
-            icon="refresh"
-            label={t('map.sheet.searchAgain')}
-            onPress={results.retry}
-          />
-        )}
-        {view === 'split' && saveSearch ? (
-          <Button
-            size="medium"
-            icon="bell-plus-outline"
-            label={t('map.sheet.save')}
-            maxFontScale={COMPACT_FONT_SCALE}
-            onPress={saveSearch}
-          />
-        ) : (
-          <Button
-            variant="neutral"
-            size="medium"
-            icon="format-list-bulleted"
-            label={t('map.sheet.list')}
-            maxFontScale={COMPACT_FONT_SCALE}
-            onPress={() => onViewChange('list')}
-          />
-        )}
+        {isList ? <ListActions {...props} /> : <MapActions {...props} />}
       </View>
     </View>
   );
