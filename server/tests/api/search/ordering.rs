@@ -125,3 +125,31 @@ async fn priority_ids_add_no_match(pool: PgPool) {
 
     assert_eq!(ids, ["park"]);
 }
+
+/// Enough rows for a sample of them to fill two pages. Latitude rises with the id.
+async fn start_with_many_rows(pool: &PgPool, lat_step: f64) -> (TestApp, Vec<String>) {
+    let ids: Vec<String> = (0..700).map(|number| format!("park-{number:03}")).collect();
+    let listings = ids.iter().zip(0..).map(
+        |(id, index)| json!({ "id": id, "lon": 9.5, "lat": 48.0 + lat_step * f64::from(index) }),
+    );
+    (TestApp::start_with_listings(pool, listings).await, ids)
+}
+
+#[sqlx::test]
+async fn selects_a_page_by_distance_from_many_rows(pool: PgPool) {
+    let (app, mut ids) = start_with_many_rows(&pool, 0.01).await;
+    ids.reverse();
+
+    let page_ids = search_ids(&app, json!({ "origin": [9.5, 55.0], "page": 2 })).await;
+
+    assert_eq!(page_ids, ids[20..40]);
+}
+
+#[sqlx::test]
+async fn breaks_ties_by_id_among_many_rows(pool: PgPool) {
+    let (app, ids) = start_with_many_rows(&pool, 0.0).await;
+
+    let page_ids = search_ids(&app, json!({ "origin": [9.5, 55.0] })).await;
+
+    assert_eq!(page_ids, ids[..20]);
+}
