@@ -1,3 +1,3 @@
-export { SPLIT_HEIGHT_RATIO, useCollapsedSheetHeight } from './model/sheetGeometry';
+export { getSplitSheetHeight, useCollapsedSheetHeight } from './model/sheetGeometry';
 export { ClusterSheet } from './ui/ClusterSheet';
 export { ResultSheet } from './ui/ResultSheet';

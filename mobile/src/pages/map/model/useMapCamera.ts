@@ -15,7 +15,7 @@ import {
 } from '@/shared/geo';
 import type { MapCamera } from '@/shared/services';
 import { durationsMs, sizes, spacing } from '@/shared/theme';
-import { SPLIT_HEIGHT_RATIO, useCollapsedSheetHeight } from '@/widgets/result-list';
+import { getSplitSheetHeight, useCollapsedSheetHeight } from '@/widgets/result-list';
 import { useMinHeaderHeight } from '@/widgets/search-header';
 
 const VIEWPORT_DEBOUNCE_MS = 200;
@@ -45,7 +45,7 @@ export function useMapCamera(pageSize: Size, headerHeight: number): MapCameraCon
   const cameraRef = useRef<MapCamera>(null);
   const [clusterView, setClusterView] = useState<ClusterView | null>(null);
   const mapSize = { width: pageSize.width, height: pageSize.height - collapsedSheetHeight };
-  const splitOffset = Math.round(pageSize.height * SPLIT_HEIGHT_RATIO) - collapsedSheetHeight;
+  const splitOffset = getSplitSheetHeight(pageSize.height) - collapsedSheetHeight;
   const viewportPadding = { top: minHeaderHeight, bottom: 0, horizontal: 0 };
 
   function getPadding(view: ResultView, margin: number = spacing.xs): Padding {

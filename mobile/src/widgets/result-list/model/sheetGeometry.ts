@@ -4,7 +4,11 @@ const COLLAPSED_HEIGHT = 80;
 const MAX_COLLAPSED_SCALE = 1.3;
 
 /** The share of the page's height that the half-open sheet covers. */
-export const SPLIT_HEIGHT_RATIO = 0.47;
+const SPLIT_HEIGHT_RATIO = 0.47;
+
+export function getSplitSheetHeight(pageHeight: number): number {
+  return Math.round(pageHeight * SPLIT_HEIGHT_RATIO);
+}
 
 export function useCollapsedSheetHeight(): number {
   const { fontScale } = useWindowDimensions();

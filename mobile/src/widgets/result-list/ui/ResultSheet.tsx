@@ -9,7 +9,7 @@ import { defineStyles, radius, shadows, sheetSpring } from '@/shared/theme';
 
 import { ResultList } from './ResultList';
 import { SheetHeader } from './SheetHeader';
-import { SPLIT_HEIGHT_RATIO, useCollapsedSheetHeight } from '../model/sheetGeometry';
+import { getSplitSheetHeight, useCollapsedSheetHeight } from '../model/sheetGeometry';
 
 /** In the order of the snap points. */
 const VIEWS: readonly ResultView[] = ['map', 'split', 'list'];
@@ -40,7 +40,7 @@ export function ResultSheet({
   const { MapView } = useServices();
   const collapsedHeight = useCollapsedSheetHeight();
   const snapPoints = useMemo(
-    () => [collapsedHeight, Math.round(pageHeight * SPLIT_HEIGHT_RATIO), pageHeight - listTop],
+    () => [collapsedHeight, getSplitSheetHeight(pageHeight), pageHeight - listTop],
     [collapsedHeight, listTop, pageHeight],
   );
   // The sheet ignores a new index until its entry animation has ended.
