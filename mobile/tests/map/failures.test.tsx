@@ -2,12 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { updateSearch } from '@/entities/search';
+import { updateSearch, useSearchStore } from '@/entities/search';
 import { OFFLINE_CACHE_KEY } from '@/shared/api';
+import { DEVICE_POSITION } from '@fakes/device';
 
 import { apiServer, failRoute } from '../support/apiServer';
 import { pressControl } from '../support/controls';
 import { drawStroke, mockClusterResponse, renderNationwideMap } from '../support/map';
+import { DORTMUND_AREA } from '../support/orders';
 import { restartApp } from '../support/renderApp';
 
 function failAllRequests() {
@@ -124,6 +126,20 @@ describe('after a restart without a connection', () => {
     expect(screen.getByText('Search is unavailable offline')).toBeDisabled();
     expect(screen.getByLabelText('Filters')).toBeDisabled();
     expect(screen.getByLabelText('Draw')).toBeDisabled();
+  });
+
+  it('keeps a fixed area on Near me', async () => {
+    const device = await restartOffline();
+    act(() => updateSearch({ scope: DORTMUND_AREA }));
+    device.locationResult = { status: 'located', position: DEVICE_POSITION };
+    const { viewport } = useSearchStore.getState();
+
+    await pressControl('Near me');
+
+    await waitFor(() =>
+      expect(useSearchStore.getState().viewport[0]).toBeGreaterThan(viewport[0] + 1),
+    );
+    expect(useSearchStore.getState().scope).toEqual(DORTMUND_AREA);
   });
 
   it('recovers by itself', async () => {
