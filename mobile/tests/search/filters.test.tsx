@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { updateSearch, useSearchStore } from '@/entities/search';
@@ -82,7 +82,7 @@ describe('a range', () => {
     await openFilters();
     await fillField('Hall area min', '1234');
 
-    fireEvent(screen.getByLabelText('Hall area'), 'valueChange', 7);
+    fireEvent(screen.getByTestId('slider-property.hallAreaM2'), 'valueChange', 7);
 
     expect(screen.getByLabelText('Hall area min')).toHaveDisplayValue('10,000');
   });
@@ -93,9 +93,9 @@ if (Platform.OS === 'ios') {
     it('moves a slider by one step', async () => {
       await openFilters({ filters: { property: { hallAreaM2: { min: 10_000 } } } });
 
-      fireEvent(screen.getByLabelText('Hall area'), 'accessibilityAction', {
-        nativeEvent: { actionName: 'increment' },
-      });
+      // fireEvent would also find a handler that the native view never receives.
+      const { onAccessibilityAction } = screen.getByRole('adjustable', { name: 'Hall area' }).props;
+      act(() => onAccessibilityAction({ nativeEvent: { actionName: 'increment' } }));
 
       expect(screen.getByLabelText('Hall area min')).toHaveDisplayValue('15,000');
     });

@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityProps, Platform, StyleSheet } from 'react-native';
+import { type AccessibilityProps, Platform, StyleSheet, View } from 'react-native';
 
 import { describeLimit, type QuantityFilter } from '@/entities/filter';
 import { useServices } from '@/shared/services';
@@ -42,8 +42,13 @@ export function StepSlider({
     onChange(stops[index] ?? null);
   }
 
-  // VoiceOver focuses the view around the native slider, which has no actions of its own.
+  const labelProps: AccessibilityProps = {
+    accessibilityLabel: t(definition.labelKey),
+    accessibilityValue: { text: describeLimit(definition, limit) },
+  };
+  // The slider emits no accessibility action on iOS, so VoiceOver operates a view around it.
   const voiceOverProps: AccessibilityProps = {
+    ...labelProps,
     accessible: true,
     accessibilityRole: 'adjustable',
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
@@ -54,23 +59,24 @@ export function StepSlider({
   };
 
   return (
-    <Slider
-      {...(Platform.OS === 'ios' && voiceOverProps)}
-      accessibilityLabel={t(definition.labelKey)}
-      accessibilityValue={{ text: describeLimit(definition, limit) }}
-      aria-valuenow={stopIndex}
-      aria-valuemax={stops.length - 1}
-      value={stopIndex}
-      step={1}
-      maximumValue={stops.length - 1}
-      onValueChange={selectStop}
-      tapToSeek
-      thumbSize={THUMB_SIZE}
-      thumbTintColor={thumbColor}
-      minimumTrackTintColor={definition.bound === 'max' ? rangeColor : colors.borderEmphasis}
-      maximumTrackTintColor={definition.bound === 'min' ? rangeColor : colors.borderEmphasis}
-      style={styles.slider}
-    />
+    <View {...(Platform.OS === 'ios' && voiceOverProps)}>
+      <Slider
+        {...(Platform.OS !== 'ios' && labelProps)}
+        testID={`slider-${definition.path}`}
+        aria-valuenow={stopIndex}
+        aria-valuemax={stops.length - 1}
+        value={stopIndex}
+        step={1}
+        maximumValue={stops.length - 1}
+        onValueChange={selectStop}
+        tapToSeek
+        thumbSize={THUMB_SIZE}
+        thumbTintColor={thumbColor}
+        minimumTrackTintColor={definition.bound === 'max' ? rangeColor : colors.borderEmphasis}
+        maximumTrackTintColor={definition.bound === 'min' ? rangeColor : colors.borderEmphasis}
+        style={styles.slider}
+      />
+    </View>
   );
 }
 
